@@ -1,0 +1,5 @@
+export type ClockService = {
+  getEpochMs: () => number;
+  /** For durations: unaffected by changes to the phone's date. */
+  getMonotonicMs: () => number;
+};

@@ -1,0 +1,33 @@
+import type { AudioService } from './audioService';
+import type { BillingService } from './billingService';
+import type { CameraService } from './cameraService';
+import type { ClockService } from './clockService';
+import type { ConnectivityService } from './connectivityService';
+import type { DeviceInfoService } from './deviceInfoService';
+import type { DisplayService } from './displayService';
+import type { ExportService } from './exportService';
+import type { FileStorage } from './fileStorage';
+import type { LifecycleService } from './lifecycleService';
+import type { MotionService } from './motionService';
+import type { PermissionService } from './permissionService';
+import type { ProximityService } from './proximityService';
+import type { SystemService } from './systemService';
+import type { VibrationService } from './vibrationService';
+
+export type Services = {
+  audio: AudioService;
+  billing: BillingService;
+  camera: CameraService;
+  clock: ClockService;
+  connectivity: ConnectivityService;
+  deviceInfo: DeviceInfoService;
+  display: DisplayService;
+  exporter: ExportService;
+  files: FileStorage;
+  lifecycle: LifecycleService;
+  motion: MotionService;
+  permissions: PermissionService;
+  proximity: ProximityService;
+  system: SystemService;
+  vibration: VibrationService;
+};
