@@ -95,11 +95,10 @@ export function createConnectivityService(): ConnectivityService {
 
     subscribe(onChange) {
       // netinfo also notifies after each refresh, which would loop if onChange calls getState.
-      let previousKey: string | undefined;
-      return NetInfo.addEventListener(({ type, isInternetReachable }) => {
-        const key = `${type}:${String(isInternetReachable === true)}`;
-        const hasChanged = previousKey !== undefined && key !== previousKey;
-        previousKey = key;
+      let previousType: NetInfoStateType | undefined;
+      return NetInfo.addEventListener(({ type }) => {
+        const hasChanged = previousType !== undefined && type !== previousType;
+        previousType = type;
         if (hasChanged) onChange();
       });
     },

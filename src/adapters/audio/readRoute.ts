@@ -32,6 +32,8 @@ const ANDROID_EXTERNAL_OUTPUT_TYPES = {
   HDMI_EARC: 29,
   BLE_BROADCAST: 30,
   DOCK_ANALOG: 31,
+  MULTICHANNEL_GROUP: 32,
+  BLE_HEARING_AID: 33,
 };
 
 async function readIosRoute(): Promise<AudioRoute> {
