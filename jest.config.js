@@ -21,6 +21,7 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test-support/setupJest.ts'],
     testMatch: ['<rootDir>/**/__tests__/**/*.test.ts?(x)'],
     modulePathIgnorePatterns: ['<rootDir>/.ci/', '<rootDir>/dist/'],
     transformIgnorePatterns: [

@@ -1,8 +1,26 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-/** Keeps the first `maxLength` user-perceived characters, so that an emoji is never split. */
-export function truncateGraphemes(text: string, maxLength: number): string {
-  return [...splitGraphemes(text)].slice(0, maxLength).join('');
+/**
+ * Limits an edit to `maxLength` user-perceived characters by shortening the inserted text, so
+ * that neither an emoji is split nor text after the cursor is lost.
+ */
+export function limitEdit(previousText: string, nextText: string, maxLength: number): string {
+  const previous = [...splitGraphemes(previousText)];
+  const next = [...splitGraphemes(nextText)];
+  if (next.length <= maxLength) return nextText;
+
+  const prefixLength = countCommonPrefix(previous, next);
+  const suffixLength = countCommonPrefix(
+    previous.slice(prefixLength).reverse(),
+    [...next].reverse(),
+  );
+  const suffix = next.slice(next.length - suffixLength);
+  return [...next.slice(0, maxLength - suffixLength), ...suffix].join('');
+}
+
+function countCommonPrefix(shorter: string[], longer: string[]): number {
+  const mismatchIndex = shorter.findIndex((grapheme, index) => grapheme !== longer[index]);
+  return mismatchIndex === -1 ? shorter.length : mismatchIndex;
 }
 
 export function capitalize(text: string): string {

@@ -1,0 +1,36 @@
+import type { ClockService } from '../../src/services/clockService';
+import type { ExportContent, ExportFile, ExportService } from '../../src/services/exportService';
+import type { FakePhone } from './fakePhone';
+
+export type FakeExporter = ExportService & {
+  /** Everything that was passed to the share sheet, in order. */
+  sharedContents: ExportContent[];
+};
+
+export function createFakeExporter(phone: FakePhone, clock: ClockService): FakeExporter {
+  const entryById = new Map<string, { file: ExportFile; content: ExportContent }>();
+  const sharedContents: ExportContent[] = [];
+  return {
+    sharedContents,
+    createFile: (content) => {
+      if (phone.get().isDiskFull) return Promise.reject(new Error('No space left on device'));
+      const file = { id: crypto.randomUUID(), createdAtMs: clock.getEpochMs() };
+      entryById.set(file.id, { file, content });
+      return Promise.resolve(file);
+    },
+    shareFile: ({ id }) => {
+      const entry = entryById.get(id);
+      const { shareBehavior } = phone.get();
+      if (!entry || shareBehavior === 'rejecting') {
+        return Promise.reject(new Error(`Could not share export ${id}`));
+      }
+      sharedContents.push(entry.content);
+      return shareBehavior === 'hanging' ? new Promise(() => undefined) : Promise.resolve();
+    },
+    listFiles: () => Promise.resolve([...entryById.values()].map(({ file }) => file)),
+    deleteFile: ({ id }) => {
+      entryById.delete(id);
+      return Promise.resolve();
+    },
+  };
+}

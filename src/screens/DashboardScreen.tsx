@@ -1,0 +1,5 @@
+import { Page } from '../ui/Page';
+
+export function DashboardScreen() {
+  return <Page>{null}</Page>;
+}

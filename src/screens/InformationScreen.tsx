@@ -1,0 +1,5 @@
+import { Page } from '../ui/Page';
+
+export function InformationScreen() {
+  return <Page>{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../ui/Page';
+
+export function TestRunnerScreen() {
+  return <Page>{null}</Page>;
+}

@@ -1,0 +1,48 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import { limitEdit } from '../utils/text';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+
+type Props = {
+  title: string;
+  placeholder: string;
+  value: string;
+  /** In user-perceived characters. */
+  maxLength: number;
+  isMultiline?: boolean;
+  onChange: (value: string) => void;
+  /** Called however the sheet is dismissed; there is no way to discard the text. */
+  onClose: () => void;
+};
+
+export function TextEditorSheet({
+  title,
+  placeholder,
+  value,
+  maxLength,
+  isMultiline = false,
+  onChange,
+  onClose,
+}: Props) {
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      <TextField
+        autoFocus
+        label={title}
+        placeholder={placeholder}
+        value={value}
+        multiline={isMultiline}
+        returnKeyType={isMultiline ? 'default' : 'done'}
+        // The native `maxLength` counts UTF-16 units and would split an emoji.
+        onChangeText={(text) => onChange(limitEdit(value, text, maxLength))}
+        onSubmitEditing={isMultiline ? undefined : onClose}
+      />
+      <AppText variant="caption" tone="neutral" isTabular>
+        {countGraphemes(value)} of {maxLength} characters
+      </AppText>
+    </Sheet>
+  );
+}
