@@ -1,8 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
+import { environment } from './e2e/support/environment';
 import { findChromium } from './e2e/support/findChromium';
 
-const port = process.env.E2E_PORT ?? '8195';
+const port = environment.E2E_PORT;
 
 export default defineConfig({
   timeout: 180_000,
@@ -36,7 +37,7 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${port} --localhost`,
     url: `http://localhost:${port}/status`,
-    reuseExistingServer: !process.env.CI,
+    reuseExistingServer: !environment.CI,
     timeout: 120_000,
   },
 });

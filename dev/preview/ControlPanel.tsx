@@ -22,7 +22,7 @@ export function ControlPanel({ simulation }: Props) {
     state.subscribe,
     state.get,
   );
-  const { scenario, platform } = readQuery();
+  const { scenario, os } = readQuery();
   return (
     <aside style={panelStyle}>
       <ControlGroup title="App">
@@ -34,9 +34,9 @@ export function ControlPanel({ simulation }: Props) {
         />
         <Dropdown
           label="Platform"
-          value={platform}
+          value={os}
           options={['ios', 'android']}
-          onChange={(value) => changeQuery('platform', value)}
+          onChange={(value) => changeQuery('os', value)}
         />
         <Choice
           label="State"

@@ -17,7 +17,8 @@ export const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
 
 const querySchema = v.object({
   scenario: v.optional(v.picklist(SCENARIO_NAMES), 'fresh-install'),
-  platform: v.optional(v.picklist(['ios', 'android']), 'ios'),
+  // Expo's server answers a `platform` parameter with the native manifest.
+  os: v.optional(v.picklist(['ios', 'android']), 'ios'),
 });
 
 export function readQuery() {
@@ -28,7 +29,7 @@ type PersistedState = { files: Record<string, string>; store: FakeStoreState };
 
 /** Files and purchases survive a reload of the tab, so a reload acts as killing the app. */
 export async function launchSimulation(): Promise<Simulation> {
-  const { scenario, platform } = readQuery();
+  const { scenario, os: platform } = readQuery();
   const storageKey = `${platform}:${scenario}`;
   const persistedJson = sessionStorage.getItem(storageKey);
   const simulation = await prepareScenario(

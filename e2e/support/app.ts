@@ -11,7 +11,7 @@ export async function openApp(page: Page, scenario: ScenarioName, overrides: Sce
   await page.addInitScript((scenarioOverrides) => {
     window.scenarioOverrides = scenarioOverrides;
   }, overrides);
-  await page.goto(`/?scenario=${scenario}&platform=${overrides.platform ?? 'ios'}`);
+  await page.goto(`/?scenario=${scenario}&os=${overrides.platform ?? 'ios'}`);
   await page.getByRole('heading').first().waitFor({ timeout: 120_000 });
 }
 

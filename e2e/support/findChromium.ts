@@ -1,12 +1,14 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { environment } from './environment';
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories = environment.PATH.split(path.delimiter);
   const executablePath =
-    process.env.CHROMIUM_PATH ??
+    environment.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>
       directories.map((directory) => path.join(directory, name)),
     ).find((candidate) => existsSync(candidate));

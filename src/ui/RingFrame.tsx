@@ -23,8 +23,7 @@ export function RingFrame({ size, value, caption, accessibilityLabel, children }
       <Svg width={size} height={size} viewBox={RING_VIEW_BOX}>
         {children}
         <Text
-          x={RING_CENTER}
-          y={caption ? 50 : 58}
+          transform={`translate(${RING_CENTER} ${caption ? 50 : 58})`}
           textAnchor="middle"
           fontFamily={fonts.semiBold}
           fontSize={22}
@@ -34,8 +33,7 @@ export function RingFrame({ size, value, caption, accessibilityLabel, children }
         </Text>
         {caption && (
           <Text
-            x={RING_CENTER}
-            y={68}
+            transform={`translate(${RING_CENTER} 68)`}
             textAnchor="middle"
             fontFamily={fonts.regular}
             fontSize={12}
