@@ -118,6 +118,16 @@ describe('an unfinished recording', () => {
     expectCompleteTeardown();
   });
 
+  it('rejects and leaves no file when aborted while the recorder stops', async () => {
+    const { controller, recording } = startRecording();
+    jest
+      .spyOn(expoAudio.AudioModule.AudioRecorder.prototype, 'stop')
+      .mockImplementation(() => Promise.resolve(controller.abort()));
+
+    await expect(runTimersUntilSettled(recording)).rejects.toThrow('aborted');
+    expectCompleteTeardown();
+  });
+
   it('is torn down before the next operation starts', async () => {
     const { audio, controller, recording } = startRecording();
     await jest.advanceTimersByTimeAsync(1000);

@@ -1,4 +1,4 @@
-import { emitMotionSample, isIos, phone } from '../../../test-support/nativeMocks';
+import { emitMotionSample, emitTilt, isIos, phone } from '../../../test-support/nativeMocks';
 import { expoSensors } from '../../../test-support/nativeMocks/sensors';
 import { MOTION_SAMPLE_INTERVAL_MS } from '../../services/motionService';
 import { motionService } from '../motionService';
@@ -13,6 +13,15 @@ it('reports the same acceleration for the opposite native signs', () => {
   );
 
   expect(onSample).toHaveBeenCalledWith({ x: 0.1, y: -0.2, z: -0.97 });
+});
+
+it('reports z as -1 for a phone that lies face up', () => {
+  const onSample = jest.fn();
+  motionService.subscribe('accelerometer', onSample);
+
+  emitTilt({});
+
+  expect(onSample).toHaveBeenCalledWith(expect.objectContaining({ z: -1 }));
 });
 
 it('passes gyroscope rates through', () => {

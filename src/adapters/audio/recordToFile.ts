@@ -100,7 +100,7 @@ export async function recordToFile(options: RecordOptions, signal: AbortSignal):
     await rejectOnAbort(enterRecordingMode(), signal);
     recorder = createRecorder();
     await runRecorder(recorder, options, signal);
-    await enterPlaybackMode();
+    await rejectOnAbort(enterPlaybackMode(), signal);
     if (!recorder.uri) throw new Error('AudioRecorder.uri is empty after recording');
     return recorder.uri;
   } catch (error) {
