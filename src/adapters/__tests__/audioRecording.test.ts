@@ -120,9 +120,10 @@ describe('an unfinished recording', () => {
 
   it('rejects and leaves no file when aborted while the recorder stops', async () => {
     const { controller, recording } = startRecording();
-    jest
-      .spyOn(expoAudio.AudioModule.AudioRecorder.prototype, 'stop')
-      .mockImplementation(() => Promise.resolve(controller.abort()));
+    jest.spyOn(expoAudio.AudioModule.AudioRecorder.prototype, 'stop').mockImplementation(() => {
+      controller.abort();
+      return Promise.resolve();
+    });
 
     await expect(runTimersUntilSettled(recording)).rejects.toThrow('aborted');
     expectCompleteTeardown();
