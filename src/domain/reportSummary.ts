@@ -1,4 +1,5 @@
-import { getStatusByTestId, type Report, type StatusByTestId } from './report';
+import { getStatusByTestId, reportSchema, type Report, type StatusByTestId } from './report';
+import { testStatusSchema } from './testResult';
 
 /** What lists and cards show of a report without reading its file. */
 export type ReportSummary = Pick<
@@ -29,4 +30,32 @@ export function summarizeReport(report: Report): ReportSummary {
     overall: report.overall,
     statusByTestId: getStatusByTestId(report.results),
   };
+}
+
+const KINDS = new Set<unknown>(reportSchema.entries.kind.options);
+const OVERALLS = new Set<unknown>(reportSchema.entries.overall.options);
+const STATUSES = new Set<unknown>(testStatusSchema.options);
+
+function isRecord(input: unknown): input is Record<string, unknown> {
+  return typeof input === 'object' && input !== null;
+}
+
+/** A plain guard, because a schema is too slow for thousands of index entries at launch. */
+export function isReportSummary(input: unknown): input is ReportSummary {
+  return (
+    isRecord(input) &&
+    typeof input.id === 'string' &&
+    typeof input.title === 'string' &&
+    typeof input.createdAt === 'string' &&
+    !Number.isNaN(Date.parse(input.createdAt)) &&
+    typeof input.utcOffsetMinutes === 'number' &&
+    KINDS.has(input.kind) &&
+    (input.parentReportId === null || typeof input.parentReportId === 'string') &&
+    typeof input.passed === 'number' &&
+    typeof input.failed === 'number' &&
+    typeof input.skipped === 'number' &&
+    OVERALLS.has(input.overall) &&
+    isRecord(input.statusByTestId) &&
+    Object.values(input.statusByTestId).every((status) => STATUSES.has(status))
+  );
 }

@@ -1,11 +1,11 @@
 import { entitlementSchema, type Entitlement } from '../domain/entitlement';
 import type { JsonStore } from './jsonStore';
 
-const ENTITLEMENT_PATH = 'entitlement.json';
+const ENTITLEMENT_FILE = { path: 'entitlement', schema: entitlementSchema };
 
 export function createEntitlementRepository(jsonStore: JsonStore) {
   return {
-    read: () => jsonStore.read(ENTITLEMENT_PATH, entitlementSchema),
-    save: (entitlement: Entitlement) => jsonStore.write(ENTITLEMENT_PATH, entitlement),
+    read: async () => (await jsonStore.read(ENTITLEMENT_FILE)).data,
+    save: (entitlement: Entitlement) => jsonStore.write(ENTITLEMENT_FILE, entitlement),
   };
 }

@@ -1,11 +1,11 @@
 import { quotaSchema, type UsageQuota } from '../domain/quota';
 import type { JsonStore } from './jsonStore';
 
-const QUOTA_PATH = 'quota.json';
+const QUOTA_FILE = { path: 'quota', schema: quotaSchema };
 
 export function createQuotaRepository(jsonStore: JsonStore) {
   return {
-    read: () => jsonStore.read(QUOTA_PATH, quotaSchema),
-    save: (quota: UsageQuota) => jsonStore.write(QUOTA_PATH, quota),
+    read: async () => (await jsonStore.read(QUOTA_FILE)).data,
+    save: (quota: UsageQuota) => jsonStore.write(QUOTA_FILE, quota),
   };
 }

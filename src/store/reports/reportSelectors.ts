@@ -1,7 +1,71 @@
-import type { ReportSummary } from '../../domain/reportSummary';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { Report } from '../../domain/report';
+import { summarizeReport, type ReportSummary } from '../../domain/reportSummary';
 import type { RootState } from '../createStore';
+import type { SaveProblem, UnsavedReport } from './reportsSlice';
+
+const selectUnsavedById = (state: RootState) => state.reports.unsavedById;
+
+export const selectDeletions = (state: RootState) => state.reports.deletions;
+export const selectLaunchNotice = (state: RootState) => state.reports.launchNotice;
+export const selectHasLoadFailed = (state: RootState) => state.reports.hasLoadFailed;
+
+export function selectUnreadableCount(state: RootState): number {
+  return state.reports.index?.unreadableIds.length ?? 0;
+}
+
+const selectHiddenIds = createSelector(
+  [selectDeletions],
+  (deletions) =>
+    new Set(deletions.filter(({ status }) => status !== 'failed').map(({ reportId }) => reportId)),
+);
 
 /** Saved reports, newest first, without those waiting for deletion; `null` while loading. */
-export function selectSummaries(state: RootState): ReportSummary[] | null {
-  return state.reports.summaries;
+export const selectSummaries = createSelector(
+  [(state: RootState) => state.reports.index, selectHiddenIds, selectUnsavedById],
+  (index, hiddenIds, unsavedById): ReportSummary[] | null =>
+    index?.summaries
+      .filter(({ id }) => !hiddenIds.has(id))
+      .map((summary) => {
+        const edited = unsavedById[summary.id];
+        return edited ? summarizeReport(edited.report) : summary;
+      }) ?? null,
+);
+
+/** `null` while loading and when no full check is saved. */
+export function selectLastFullSummary(state: RootState): ReportSummary | null {
+  return selectSummaries(state)?.find(({ kind }) => kind === 'full') ?? null;
+}
+
+export const selectRerunSummaries = createSelector(
+  [selectSummaries, (_state: RootState, parentReportId: string) => parentReportId],
+  (summaries, parentReportId): ReportSummary[] =>
+    summaries?.filter((summary) => summary.parentReportId === parentReportId) ?? [],
+);
+
+/** Reports with a save problem, oldest first, without those waiting for deletion. */
+export const selectUnsavedReports = createSelector(
+  [selectUnsavedById, selectHiddenIds],
+  (unsavedById, hiddenIds) =>
+    Object.values(unsavedById).filter(
+      (unsaved): unsaved is UnsavedReport =>
+        !!unsaved?.problem && !hiddenIds.has(unsaved.report.id),
+    ),
+);
+
+export function selectUnsaved(state: RootState, reportId: string): UnsavedReport | undefined {
+  return state.reports.unsavedById[reportId];
+}
+
+/** A loaded or unsaved report. */
+export function selectReport(state: RootState, reportId: string): Report | undefined {
+  return (
+    selectUnsaved(state, reportId)?.report ??
+    state.reports.cachedReports.find(({ id }) => id === reportId)
+  );
+}
+
+export function selectSaveProblem(state: RootState, reportId: string): SaveProblem | null {
+  return selectUnsaved(state, reportId)?.problem ?? null;
 }

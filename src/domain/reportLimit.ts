@@ -1,0 +1,1 @@
+export const FREE_REPORT_LIMIT = 5;

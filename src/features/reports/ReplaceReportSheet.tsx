@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { ReportSummary } from '../../domain/reportSummary';
+import { useAppSelector } from '../../store/hooks';
+import { selectSummaries } from '../../store/reports/reportSelectors';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { ReportCard } from './ReportCard';
+
+type Props = { onConfirm: (deletedReportId: string) => void; onClose: () => void };
+
+/** Picks and confirms the saved report to delete. Both steps share one modal. */
+export function ReplaceReportSheet({ onConfirm, onClose }: Props) {
+  const summaries = useAppSelector(selectSummaries);
+  const [selection, setSelection] = useState<ReportSummary | null>(null);
+
+  if (selection) {
+    return (
+      <Sheet
+        title="Delete this report?"
+        onClose={onClose}
+        footer={
+          <>
+            <Button
+              variant="danger"
+              label="Delete and save"
+              onPress={() => onConfirm(selection.id)}
+            />
+            <Button variant="secondary" label="Choose another" onPress={() => setSelection(null)} />
+          </>
+        }
+      >
+        <ReportCard summary={selection} />
+        <AppText tone="neutral">Your new report takes its place. This cannot be undone.</AppText>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title="Choose a report to delete" onClose={onClose} isScrollable={false}>
+      <FlatList
+        data={summaries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ReportCard summary={item} onPress={() => setSelection(item)} />}
+        contentContainerStyle={styles.list}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

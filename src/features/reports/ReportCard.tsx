@@ -1,0 +1,55 @@
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import type { ReportSummary } from '../../domain/reportSummary';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Pill } from '../../ui/Pill';
+import { SplitRow } from '../../ui/SplitRow';
+import { Touchable } from '../../ui/Touchable';
+import { formatCounts } from '../results/reportWording';
+import { OVERALL_PILLS } from '../results/resultAppearance';
+import { ResultStrip } from '../results/ResultStrip';
+import { formatCardLabel, formatSubtitle } from './reportCardWording';
+
+type Props = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
+  summary: ReportSummary;
+  /** Without it the card is not a button. */
+  onPress?: () => void;
+};
+
+export function ReportCard({ summary, onPress, ...accessibilityProps }: Props) {
+  const card = (
+    <Card style={styles.card}>
+      <View>
+        <SplitRow>
+          <AppText variant="strong" numberOfLines={2} style={styles.title}>
+            {summary.title}
+          </AppText>
+          <Pill {...OVERALL_PILLS[summary.overall]} />
+        </SplitRow>
+        <AppText variant="caption" tone="neutral">
+          {formatSubtitle(summary)}
+        </AppText>
+      </View>
+      <ResultStrip statusByTestId={summary.statusByTestId} />
+      <AppText variant="caption" tone="neutral">
+        {formatCounts(summary)}
+      </AppText>
+    </Card>
+  );
+  if (!onPress) return card;
+  return (
+    <Touchable aria-label={formatCardLabel(summary)} onPress={onPress} {...accessibilityProps}>
+      {card}
+    </Touchable>
+  );
+}
+
+// Below this width the pill moves to its own line.
+const MIN_TITLE_WIDTH = 128;
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm + 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
+});
