@@ -27,7 +27,8 @@ export function createFakeFileStorage(phone: FakePhone): FakeFileStorage {
           .filter((path) => path.startsWith(`${directory}/`))
           .map((path) => path.slice(directory.length + 1)),
       ),
-    getSizeBytes: (path) => defer(() => textByPath.get(path)?.length ?? null),
+    getSizeBytes: (path) =>
+      defer(() => (textByPath.has(path) ? new TextEncoder().encode(getText(path)).length : null)),
     readText: (path) => defer(() => getText(path)),
     writeText: (path, text) =>
       defer(() => {

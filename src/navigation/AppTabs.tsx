@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LaunchNoticeSheet } from '../features/reports/LaunchNoticeSheet';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -29,31 +30,34 @@ export function AppTabs() {
   const insets = useSafeAreaInsets();
   const headerOptions = useHeaderOptions();
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => ({
-        ...headerOptions,
-        headerTitleAllowFontScaling: false,
-        tabBarAllowFontScaling: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarActiveBackgroundColor: palette.accent.tint,
-        tabBarInactiveTintColor: palette.textMuted,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
-        tabBarItemStyle: styles.item,
-        tabBarLabelStyle: styles.label,
-        tabBarIcon: ({ focused, color }) => (
-          <Icon
-            name={TAB_ICONS[route.name][focused ? 'focused' : 'unfocused']}
-            size={22}
-            color={color}
-          />
-        ),
-      })}
-    >
-      <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Tests" component={TestsScreen} />
-      <Tab.Screen name="Reports" component={ReportsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          ...headerOptions,
+          headerTitleAllowFontScaling: false,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarActiveBackgroundColor: palette.accent.tint,
+          tabBarInactiveTintColor: palette.textMuted,
+          tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+          tabBarItemStyle: styles.item,
+          tabBarLabelStyle: styles.label,
+          tabBarIcon: ({ focused, color }) => (
+            <Icon
+              name={TAB_ICONS[route.name][focused ? 'focused' : 'unfocused']}
+              size={22}
+              color={color}
+            />
+          ),
+        })}
+      >
+        <Tab.Screen name="Dashboard" component={DashboardScreen} />
+        <Tab.Screen name="Tests" component={TestsScreen} />
+        <Tab.Screen name="Reports" component={ReportsScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+      <LaunchNoticeSheet />
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FREE_REPORT_LIMIT } from '../../domain/reportLimit';
+import { FREE_REPORT_LIMIT } from '../../domain/quota';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { StackNavigation } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';

@@ -49,7 +49,7 @@ export const selectUnsavedReports = createSelector(
   [selectUnsavedById, selectHiddenIds],
   (unsavedById, hiddenIds) =>
     Object.values(unsavedById).filter(
-      (unsaved): unsaved is UnsavedReport =>
+      (unsaved): unsaved is UnsavedReport & { problem: SaveProblem } =>
         !!unsaved?.problem && !hiddenIds.has(unsaved.report.id),
     ),
 );

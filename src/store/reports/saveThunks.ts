@@ -1,5 +1,5 @@
+import { FREE_REPORT_LIMIT } from '../../domain/quota';
 import type { Report } from '../../domain/report';
-import { FREE_REPORT_LIMIT } from '../../domain/reportLimit';
 import type { PendingReport } from '../../domain/run';
 import { selectIsPro } from '../access/accessSlice';
 import type { AppThunk } from '../createStore';

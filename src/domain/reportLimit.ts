@@ -1,1 +1,0 @@
-export const FREE_REPORT_LIMIT = 5;

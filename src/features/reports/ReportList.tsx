@@ -1,0 +1,61 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import type { ReportSummary } from '../../domain/reportSummary';
+import { spacing } from '../../theme/tokens';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { formatMonth } from '../../utils/dates';
+import { EmptyReports } from './EmptyReports';
+import { ReportListHeader } from './ReportListHeader';
+import { SwipeableReportCard } from './SwipeableReportCard';
+
+const INITIAL_ROW_COUNT = 7;
+const RENDERED_SCREEN_COUNT = 7;
+// Lets the last card scroll clear of an undo toast.
+const TOAST_CLEARANCE = 84;
+
+type Props = { summaries: ReportSummary[] };
+
+/** Each row decides its own month heading, so that opening the list never walks all reports. */
+export function ReportList({ summaries }: Props) {
+  const listRef = useRef<FlatList<ReportSummary>>(null);
+  const [openId, setOpenId] = useState<string | null>(null);
+  useScrollToTop(listRef);
+
+  function renderRow({ item, index }: ListRenderItemInfo<ReportSummary>) {
+    const month = formatMonth(item);
+    const previous = summaries[index - 1];
+    return (
+      <View style={styles.row}>
+        {(!previous || formatMonth(previous) !== month) && <SectionLabel>{month}</SectionLabel>}
+        <SwipeableReportCard
+          summary={item}
+          isOpen={item.id === openId}
+          onOpenIdChange={setOpenId}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={summaries}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
+      onScrollBeginDrag={() => setOpenId(null)}
+      ListHeaderComponent={<ReportListHeader />}
+      ListEmptyComponent={<EmptyReports />}
+      contentContainerStyle={summaries.length > 0 ? styles.content : styles.emptyContent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, paddingBottom: TOAST_CLEARANCE },
+  emptyContent: { flexGrow: 1, paddingTop: spacing.sm },
+  row: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
