@@ -22,6 +22,12 @@ export const STATUS_PILLS: Record<TestStatus, Required<PillProps>> = {
   skipped: { label: 'Skipped', tone: 'warning', icon: 'remove' },
 };
 
+export const NOT_RUN_PILL: Required<PillProps> = {
+  label: 'Not run',
+  tone: 'neutral',
+  icon: 'ellipse-outline',
+};
+
 export const OVERALL_PILLS: Record<Overall, Required<PillProps>> = {
   ok: { label: 'OK', tone: 'success', icon: 'checkmark' },
   issues: { label: 'Issues found', tone: 'danger', icon: 'alert-circle' },
