@@ -63,12 +63,12 @@ function formatNetwork(connectivity: ConnectivityState): string {
 function formatConnections(connectivity: ConnectivityState, { platform }: DeviceSnapshot): string {
   const { bluetoothState, vpnActive, airplaneModeGuess } = connectivity;
   // iOS exposes neither setting, so both are inferred from the network interfaces.
-  const activeLabel = platform === 'ios' ? 'probably on' : 'on';
+  const isGuess = platform === 'ios';
   return [
     formatNetwork(connectivity),
     (bluetoothState === 'on' || bluetoothState === 'off') && `Bluetooth ${bluetoothState}`,
-    vpnActive && `VPN ${activeLabel}`,
-    airplaneModeGuess && `airplane mode ${activeLabel}`,
+    vpnActive && (isGuess ? 'VPN likely on' : 'VPN on'),
+    airplaneModeGuess && (isGuess ? 'airplane mode possibly on' : 'airplane mode on'),
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,0 +1,20 @@
+import { TextEditorSheet } from '../../ui/TextEditorSheet';
+import type { EditableField } from './editableFields';
+import { useFieldDraft } from './useFieldDraft';
+
+type Props = { reportId: string; field: EditableField; onClose: () => void };
+
+export function FieldEditor({ reportId, field, onClose }: Props) {
+  const [draft, setDraft] = useFieldDraft(reportId, field);
+  return (
+    <TextEditorSheet
+      title={field.label}
+      placeholder={field.placeholder}
+      maxLength={field.maxLength}
+      isMultiline={field.isMultiline}
+      value={draft}
+      onChange={setDraft}
+      onClose={onClose}
+    />
+  );
+}

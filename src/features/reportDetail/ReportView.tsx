@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Report } from '../../domain/report';
+import { createRerunRequest } from '../../domain/run';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Page } from '../../ui/Page';
+import { ShareBar } from '../export/ShareBar';
+import { isShareInProgress, useShareReport } from '../export/useShareReport';
+import { SaveProblemNotice } from '../reports/SaveProblemNotice';
+import { DISCLAIMER } from '../results/reportWording';
+import { useStartRun } from '../testRunner/useStartRun';
+import {
+  createNoteField,
+  createResultNoteField,
+  createTitleField,
+  type EditableField,
+} from './editableFields';
+import { FieldEditor } from './FieldEditor';
+import { NoteSection } from './NoteSection';
+import { RelatedReportsSection } from './RelatedReportsSection';
+import { ResultsSection } from './ResultsSection';
+import { SnapshotSection } from './SnapshotSection';
+import { SummaryCard } from './SummaryCard';
+import { useDeleteButton } from './useDeleteButton';
+
+type Props = { report: Report };
+
+export function ReportView({ report }: Props) {
+  const startRun = useStartRun();
+  const { shareState, shareReport } = useShareReport(report);
+  const [editedField, setEditedField] = useState<EditableField | null>(null);
+  useDeleteButton(report.id);
+
+  return (
+    <View style={[styles.view, isShareInProgress(shareState) && styles.inert]}>
+      <Page
+        footer={<ShareBar shareState={shareState} onShare={(format) => void shareReport(format)} />}
+      >
+        <SaveProblemNotice reportId={report.id} />
+        <SummaryCard report={report} onEditTitle={() => setEditedField(createTitleField(report))}>
+          {report.failed > 0 && (
+            <Button
+              variant="secondary"
+              icon="refresh"
+              label="Re-run failed tests"
+              onPress={() => startRun(createRerunRequest(report))}
+            />
+          )}
+        </SummaryCard>
+        <RelatedReportsSection report={report} />
+        <ResultsSection
+          report={report}
+          onEditNote={(testId) => setEditedField(createResultNoteField(report, testId))}
+        />
+        <NoteSection note={report.note} onEdit={() => setEditedField(createNoteField(report))} />
+        <SnapshotSection report={report} />
+        <AppText variant="caption" tone="neutral" isCentered>
+          {DISCLAIMER}
+        </AppText>
+      </Page>
+      {editedField && (
+        <FieldEditor
+          reportId={report.id}
+          field={editedField}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  // iOS cannot present the share sheet while a Sheet is opening.
+  inert: { pointerEvents: 'none' },
+});

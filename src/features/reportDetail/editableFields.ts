@@ -1,0 +1,58 @@
+import {
+  getDefaultTitle,
+  MAX_REPORT_NOTE_LENGTH,
+  MAX_TITLE_LENGTH,
+  type Report,
+} from '../../domain/report';
+import { TEST_DEFINITIONS, type TestId } from '../../domain/testDefinitions';
+import { MAX_RESULT_NOTE_LENGTH } from '../../domain/testResult';
+
+/** One text of a report that the user can change. */
+export type EditableField = {
+  label: string;
+  placeholder: string;
+  maxLength: number;
+  isMultiline: boolean;
+  initialText: string;
+  /** `text` is already trimmed. */
+  applyText: (report: Report, text: string) => Report;
+};
+
+export function createTitleField(report: Report): EditableField {
+  const defaultTitle = getDefaultTitle(report);
+  return {
+    label: 'Title',
+    placeholder: defaultTitle,
+    maxLength: MAX_TITLE_LENGTH,
+    isMultiline: false,
+    initialText: report.title,
+    applyText: (current, text) => ({ ...current, title: text || defaultTitle }),
+  };
+}
+
+export function createNoteField(report: Report): EditableField {
+  return {
+    label: 'Report note',
+    placeholder: 'Condition, repairs, what’s in the box',
+    maxLength: MAX_REPORT_NOTE_LENGTH,
+    isMultiline: true,
+    initialText: report.note,
+    applyText: (current, note) => ({ ...current, note }),
+  };
+}
+
+export function createResultNoteField(report: Report, testId: TestId): EditableField {
+  return {
+    label: `${TEST_DEFINITIONS[testId].title} note`,
+    placeholder: 'What did you notice?',
+    maxLength: MAX_RESULT_NOTE_LENGTH,
+    isMultiline: true,
+    initialText: report.results.find((result) => result.testId === testId)?.note ?? '',
+    applyText: (current, note) => ({
+      ...current,
+      results: current.results.map((result) =>
+        result.testId === testId ? { ...result, note } : result,
+      ),
+    }),
+  };
+}
