@@ -15,6 +15,12 @@ export function createFakeConnectivity(phone: FakePhone): ConnectivityService {
     return bluetoothPermission === 'granted' ? bluetoothState : 'unauthorized';
   }
 
+  function getInternetReachability(): boolean | null {
+    const { platform, wifiConnected, cellularConnected, internetReachable } = phone.get();
+    if (!wifiConnected && !cellularConnected) return false;
+    return platform === 'ios' ? null : internetReachable;
+  }
+
   return {
     getState: () => {
       const state = phone.get();
@@ -24,6 +30,9 @@ export function createFakeConnectivity(phone: FakePhone): ConnectivityService {
         ...v.parse(connectivityStateSchema, state),
         wifiName: state.wifiConnected && isNameVisible ? state.wifiName : null,
         ipAddress: state.wifiConnected ? state.ipAddress : null,
+        // Only the default route is reported, and Wi-Fi takes precedence.
+        cellularConnected: state.cellularConnected && !state.wifiConnected,
+        internetReachable: getInternetReachability(),
         bluetoothState: getBluetoothState(),
       });
     },

@@ -12,6 +12,12 @@ export function createFakeDeviceInfo(phone: FakePhone, clock: ClockService): Dev
       // Parsing drops the phone's other fields.
       return Promise.resolve(v.parse(deviceSnapshotSchema, { ...phone.get(), takenAt }));
     },
-    subscribeToPower: (onChange) => phone.watch('batteryState', onChange),
+    subscribeToPower: (onChange) => {
+      const unsubscribers = [
+        phone.watch('batteryState', onChange),
+        phone.watch('lowPower', onChange),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
   };
 }

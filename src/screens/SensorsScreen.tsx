@@ -1,5 +1,15 @@
+import { MotionCard } from '../features/sensors/MotionCard';
+import { ProximityCard } from '../features/sensors/ProximityCard';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { Page } from '../ui/Page';
 
 export function SensorsScreen() {
-  return <Page>{null}</Page>;
+  const isVisible = useIsScreenVisible();
+  return (
+    <Page>
+      <MotionCard sensor="accelerometer" isVisible={isVisible} />
+      <MotionCard sensor="gyroscope" isVisible={isVisible} />
+      <ProximityCard isVisible={isVisible} />
+    </Page>
+  );
 }
