@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
 import type { CameraPreviewProps, CameraService } from '../../src/services/cameraService';
-import { callHardware, holdResource, type FakePhone } from './fakePhone';
+import { holdResource, type FakePhone } from './fakePhone';
 
 const STARTUP_DURATION_MS = 300;
 
@@ -30,7 +30,9 @@ function Portrait() {
 export function createFakeCamera(phone: FakePhone): CameraService {
   function Preview({ facing, isTorchOn, onReady, onError }: CameraPreviewProps) {
     const finishStartup = useEffectEvent(() => {
-      callHardware(phone, undefined).then(onReady, onError);
+      const { hardwareBehavior } = phone.get();
+      if (hardwareBehavior === 'normal') onReady();
+      if (hardwareBehavior === 'throwing') onError(new Error('Simulated camera error'));
     });
 
     useEffect(() => holdResource(phone, 'camera'), []);

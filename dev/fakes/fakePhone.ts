@@ -5,7 +5,9 @@ import type { LifecycleState } from '../../src/services/lifecycleService';
 import { createObservableState, type ObservableState } from '../observableState';
 import { SAMPLE_CONNECTIVITY, SAMPLE_DEVICES } from '../sampleDevices';
 
-export type PermissionAnswer = 'granted' | 'denied';
+const ADAPTER_TIMEOUT_MS = 5000;
+
+type PermissionAnswer = 'granted' | 'denied';
 
 /** Conditions that a test or the control panel sets. */
 type PhoneConditions = Omit<DeviceSnapshot, 'takenAt'> &
@@ -114,7 +116,7 @@ export async function holdResourceDuring(
   await operation.finally(holdResource(phone, name));
 }
 
-/** Resolves with `value`, rejects or never settles, as `hardwareBehavior` says. */
+/** Resolves with `value`, rejects at once or rejects after a timeout, as `hardwareBehavior` says. */
 export function callHardware<Value>(phone: FakePhone, value: Value): Promise<Value> {
   switch (phone.get().hardwareBehavior) {
     case 'normal':
@@ -122,6 +124,8 @@ export function callHardware<Value>(phone: FakePhone, value: Value): Promise<Val
     case 'throwing':
       return Promise.reject(new Error('Simulated hardware error'));
     case 'hanging':
-      return new Promise(() => undefined);
+      return new Promise((_resolve, reject) => {
+        setTimeout(() => reject(new Error('Simulated hardware timeout')), ADAPTER_TIMEOUT_MS);
+      });
   }
 }

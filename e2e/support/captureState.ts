@@ -10,6 +10,7 @@ const VARIANTS = [
   { name: 'dark', phone: REGULAR_PHONE, colorScheme: 'dark' },
 ] as const;
 
+const HIDE_REFRESH_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 const LAYOUT_DURATION_MS = 250;
 
 /**
@@ -38,7 +39,10 @@ export async function captureState(page: Page, stateName: string) {
   const session = await page.context().newCDPSession(page);
   async function saveScreenshot(variantName: string) {
     await page.waitForTimeout(LAYOUT_DURATION_MS);
-    await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
+    await page.screenshot({
+      path: `screenshots/${variantName}/${stateName}.png`,
+      style: HIDE_REFRESH_INDICATOR,
+    });
   }
 
   for (const { name, phone, colorScheme } of VARIANTS) {
