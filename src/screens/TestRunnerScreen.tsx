@@ -1,5 +1,15 @@
-import { Page } from '../ui/Page';
+import { TestRunner } from '../features/testRunner/TestRunner';
+import type { StackScreenProps } from '../navigation/types';
+import { useAppSelector } from '../store/hooks';
+import { selectRun } from '../store/run/runSlice';
 
-export function TestRunnerScreen() {
-  return <Page>{null}</Page>;
+export function TestRunnerScreen({ navigation }: StackScreenProps<'TestRunner'>) {
+  const run = useAppSelector(selectRun);
+
+  function handleEnded(reportId: string | null) {
+    if (reportId === null) navigation.goBack();
+    else navigation.replace('ReportDetail', { reportId });
+  }
+
+  return run && <TestRunner run={run} onEnded={handleEnded} />;
 }

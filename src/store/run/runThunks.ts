@@ -67,23 +67,28 @@ export function consumeQuotaOnce(): AppThunk {
   };
 }
 
-export function recordResult(
-  testId: TestId,
-  verdict: Verdict,
-  { durationMs, note }: Pick<TestResult, 'durationMs' | 'note'>,
-  startedAtMs?: number,
-): AppThunk {
-  return (dispatch, _getState, { clock, system }) => {
-    dispatch(
-      putResult({
-        ...verdict,
-        id: system.createUuid(),
-        testId,
-        startedAt: new Date(startedAtMs ?? clock.getEpochMs()).toISOString(),
-        durationMs: Math.round(durationMs),
-        note: note.trim(),
-      }),
-    );
+type ResultInput = {
+  testId: TestId;
+  verdict: Verdict;
+  note: string;
+  startedAtMs: number;
+  durationMs: number;
+};
+
+function createResult(id: string, input: ResultInput): TestResult {
+  return {
+    ...input.verdict,
+    id,
+    testId: input.testId,
+    startedAt: new Date(input.startedAtMs).toISOString(),
+    durationMs: Math.round(input.durationMs),
+    note: input.note.trim(),
+  };
+}
+
+export function recordResult(input: ResultInput): AppThunk {
+  return (dispatch, _getState, { system }) => {
+    dispatch(putResult(createResult(system.createUuid(), input)));
     dispatch(writeCheckpoint());
   };
 }
@@ -93,21 +98,24 @@ export function recordResult(
  * `null` when the run has no result and nothing is saved.
  */
 export function endRun(): AppThunk<Promise<string | null>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { clock, system }) => {
     dispatch(markRunEnded());
-    const { run } = getState().run;
+    const { run, environment } = getState().run;
     if (!run || run.results.length === 0) return null;
 
-    const finishedTestIds = run.results.map(({ testId }) => testId);
-    for (const testId of run.plannedTestIds.filter((id) => !finishedTestIds.includes(id))) {
-      dispatch(recordResult(testId, createSkippedVerdict('user'), { durationMs: 0, note: '' }));
-    }
-    const { run: completedRun, environment } = getState().run;
-    const pending = createPendingReport(
-      completedRun ?? run,
-      environment ?? (await dispatch(readEnvironment())),
+    const results = run.plannedTestIds.map(
+      (testId) =>
+        run.results.find((result) => result.testId === testId) ??
+        createResult(system.createUuid(), {
+          testId,
+          verdict: createSkippedVerdict('user'),
+          note: '',
+          startedAtMs: clock.getEpochMs(),
+          durationMs: 0,
+        }),
     );
-    await dispatch(saveFinishedRun(pending));
+    const finalEnvironment = environment ?? (await dispatch(readEnvironment()));
+    await dispatch(saveFinishedRun(createPendingReport({ ...run, results }, finalEnvironment)));
     return run.id;
   };
 }

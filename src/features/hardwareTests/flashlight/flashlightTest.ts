@@ -1,0 +1,23 @@
+import type { HardwareTest } from '../hardwareTest';
+import { FlashlightAction } from './FlashlightAction';
+
+export const flashlightTest: HardwareTest = {
+  LiveAction: FlashlightAction,
+  instruction: {
+    title: 'Watch for three flashes',
+    body: 'Point the back of the phone at a table or your hand.',
+  },
+  getStartNotice: () => ({
+    icon: 'camera-outline',
+    title: 'Needs camera access',
+    body: 'The light is part of the camera. No picture is taken.',
+  }),
+  requirement: {
+    isMet: async ({ camera }) => (await camera.getCapabilities()).hasTorch,
+    missingMessage: 'This device has no flashlight.',
+  },
+  describeFailure: () => 'You did not see the light flash.',
+  failureHint:
+    'Phones switch the light off when they are hot or the battery is very low. Let it cool or charge, and try again.',
+  errorHint: 'Another app may be using the camera.',
+};

@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius } from '../../../theme/tokens';
+import { createStyleHook } from '../../../theme/usePalette';
+import { AppText } from '../../../ui/AppText';
+import { Touchable } from '../../../ui/Touchable';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { findResponsiveSpan, getSpanStyle, type CellSpan } from './gridGeometry';
+import type { GridStore } from './gridStore';
+
+const IDLE_DURATION_MS = 2000;
+
+/** Returns a span that is known to respond, once no new cell has been touched for a while. */
+function useIdleSpan(grid: GridStore): CellSpan | null {
+  const [span, setSpan] = useState<CellSpan | null>(null);
+  useEffect(() => {
+    if (span) return grid.subscribe(() => setSpan(null));
+    const startTimer = () =>
+      setTimeout(() => setSpan(findResponsiveSpan(grid.isTouched)), IDLE_DURATION_MS);
+    let timer = startTimer();
+    const unsubscribe = grid.subscribe(() => {
+      clearTimeout(timer);
+      timer = startTimer();
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [grid, span]);
+  return span;
+}
+
+type Props = { grid: GridStore; onPress: () => void };
+
+export function CannotFinishButton({ grid, onPress }: Props) {
+  const styles = useStyles();
+  const span = useIdleSpan(grid);
+  if (!span) return null;
+  return (
+    <DoubleTapGuard style={getSpanStyle(span)}>
+      <Touchable onPress={onPress} style={styles.button}>
+        <AppText
+          variant={span.columnCount > 2 ? 'strong' : 'badge'}
+          tone="danger"
+          isCentered
+          adjustsFontSizeToFit
+          numberOfLines={2}
+        >
+          Can’t finish
+        </AppText>
+      </Touchable>
+    </DoubleTapGuard>
+  );
+}
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    button: {
+      flex: 1,
+      justifyContent: 'center',
+      borderRadius: radius.tile,
+      borderWidth: 1,
+      borderColor: palette.danger.border,
+      backgroundColor: palette.surface,
+    },
+  }),
+);

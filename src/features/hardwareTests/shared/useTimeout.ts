@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+
+/** Calls `onTimeout` after `durationMs`; `null` cancels the timer. */
+export function useTimeout(onTimeout: () => void, durationMs: number | null): void {
+  const handleTimeout = useEffectEvent(onTimeout);
+  useEffect(() => {
+    if (durationMs === null) return;
+    const timer = setTimeout(() => handleTimeout(), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+}

@@ -1,0 +1,37 @@
+import type { TestId } from '../../domain/testDefinitions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../services/ServicesContext';
+import { Button } from '../../ui/Button';
+import { Halo } from '../../ui/Halo';
+import { Headline } from '../../ui/Headline';
+import { Notice } from '../../ui/Notice';
+import { HARDWARE_TESTS } from '../hardwareTests/registry';
+import { StepPage } from '../hardwareTests/shared/StepPage';
+import { TEST_ICONS } from '../results/resultAppearance';
+import type { TestStepController } from './useTestStep';
+
+type Props = { testId: TestId; step: TestStepController };
+
+export function InstructionStep({ testId, step }: Props) {
+  const { system } = useServices();
+  const { instruction, getStartNotice } = HARDWARE_TESTS[testId];
+  const notice = step.routeWarning?.notice ?? getStartNotice?.(system.platform);
+  useAnnouncement(`${instruction.title}. ${instruction.body}`);
+  return (
+    <StepPage
+      actions={
+        <Button
+          label="Start"
+          isBusy={step.isPreparing}
+          isDisabled={step.routeWarning?.isBlocking}
+          onPress={step.startTest}
+        />
+      }
+      onSkip={() => step.skipTest('user')}
+    >
+      <Halo icon={TEST_ICONS[testId]} />
+      <Headline {...instruction} />
+      {notice && <Notice {...notice} />}
+    </StepPage>
+  );
+}

@@ -1,0 +1,42 @@
+import { TEST_DEFINITIONS, type TestId } from '../../domain/testDefinitions';
+import type { LifecycleService } from '../../services/lifecycleService';
+import type { Services } from '../../services/services';
+import { rejectOnAbort } from '../../utils/abort';
+import { HARDWARE_TESTS } from '../hardwareTests/registry';
+
+type Readiness = 'ready' | 'blocked' | 'unsupported' | 'permission_denied';
+
+function waitUntilActive(lifecycle: LifecycleService, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (lifecycle.getState() === 'active' || signal.aborted) {
+      resolve();
+      return;
+    }
+    const unsubscribe = lifecycle.subscribe((state) => {
+      if (state === 'active') resolve();
+    });
+    signal.addEventListener('abort', unsubscribe);
+  });
+}
+
+/** Checks the hardware, then asks for permissions, so that no prompt is shown in vain. */
+export async function prepareTest(
+  testId: TestId,
+  services: Services,
+  signal: AbortSignal,
+): Promise<Readiness> {
+  const { requirement, getRouteWarning } = HARDWARE_TESTS[testId];
+  if (requirement && !(await rejectOnAbort(requirement.isMet(services), signal)))
+    return 'unsupported';
+
+  for (const permission of TEST_DEFINITIONS[testId].permissions) {
+    const isGranted = await rejectOnAbort(services.permissions.request(permission), signal);
+    if (!isGranted) return 'permission_denied';
+  }
+  // A permission dialog's answer can arrive before the app is active again.
+  await rejectOnAbort(waitUntilActive(services.lifecycle, signal), signal);
+
+  if (!getRouteWarning) return 'ready';
+  const route = await rejectOnAbort(services.audio.getRoute(), signal);
+  return getRouteWarning(route)?.isBlocking ? 'blocked' : 'ready';
+}
