@@ -10,7 +10,7 @@ import { advanceTime, type User } from './renderApp';
 /** What the steps need of `renderApp`'s result, so that they can also drive mocked native modules. */
 export type RunnerDriver = {
   user: User;
-  phone: { get: () => Pick<PhoneState, 'playedClips'> };
+  phone: { get: () => { playedClips: string[] } };
   updatePhone: (changes: Partial<PhoneState>) => Promise<void>;
 };
 

@@ -12,6 +12,7 @@ const VARIANTS = [
 
 const HIDE_REFRESH_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 const LAYOUT_DURATION_MS = 250;
+const PAUSE_LEAD_MS = 200;
 
 /**
  * Imitates a 200% system text size, which a browser lacks. As on a phone, titles grow by half, and
@@ -55,4 +56,11 @@ export async function captureState(page: Page, stateName: string) {
   const style = await page.evaluateHandle(enlargeText);
   await saveScreenshot('large-text');
   await style.evaluate((element) => element.remove());
+}
+
+/** Captures a state that lasts only a moment. `page.clock.install` must precede the page load. */
+export async function captureBriefState(page: Page, stateName: string) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
+  await captureState(page, stateName);
+  await page.clock.resume();
 }

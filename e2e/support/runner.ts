@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { TestId } from '../../src/domain/testDefinitions';
+import { TEST_DEFINITIONS, TEST_IDS, type TestId } from '../../src/domain/testDefinitions';
 import {
   GRID_CELL_COUNT,
   GRID_COLUMN_COUNT,
@@ -72,4 +72,16 @@ const PASS_ACTIONS: Record<TestId, (page: Page) => Promise<void>> = {
 export async function passTest(page: Page, testId: TestId) {
   await tapButton(page, 'Start');
   await PASS_ACTIONS[testId](page);
+}
+
+/** Starts a full check and skips to the instruction of the test called `title`. */
+export async function openInFullCheck(page: Page, title: string) {
+  await tapButton(page, /Run full check/);
+  for (const testId of TEST_IDS) {
+    await page
+      .getByRole('heading', { name: TEST_DEFINITIONS[testId].title, exact: true })
+      .waitFor();
+    if (TEST_DEFINITIONS[testId].title === title) return;
+    await tapButton(page, 'Skip this test');
+  }
 }
