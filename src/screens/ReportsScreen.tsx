@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
+import { EmptyReports } from '../features/reports/EmptyReports';
 import { ReportList } from '../features/reports/ReportList';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { restoreReports } from '../store/reports/recoveryThunks';
@@ -7,29 +8,28 @@ import { selectHasLoadFailed, selectSummaries } from '../store/reports/reportSel
 import { usePalette } from '../theme/usePalette';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { Page } from '../ui/Page';
 
 export function ReportsScreen() {
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const summaries = useAppSelector(selectSummaries);
   const hasLoadFailed = useAppSelector(selectHasLoadFailed);
-  if (summaries) return <ReportList summaries={summaries} />;
 
-  return (
-    <Page isCentered isAboveTabBar>
-      {hasLoadFailed ? (
-        <Notice
-          icon="alert-circle-outline"
-          tone="danger"
-          title="Your reports could not be opened"
-          body="Nothing has been deleted."
-        >
-          <Button label="Try again" onPress={() => void dispatch(restoreReports())} />
-        </Notice>
-      ) : (
-        <ActivityIndicator aria-label="Loading reports" color={palette.textMuted} />
-      )}
-    </Page>
-  );
+  function renderEmptyView() {
+    if (summaries) return <EmptyReports />;
+    if (!hasLoadFailed)
+      return <ActivityIndicator aria-label="Loading reports" color={palette.textMuted} />;
+    return (
+      <Notice
+        icon="alert-circle-outline"
+        tone="danger"
+        title="Your reports could not be opened"
+        body="Nothing has been deleted."
+      >
+        <Button label="Try again" onPress={() => void dispatch(restoreReports())} />
+      </Notice>
+    );
+  }
+
+  return <ReportList summaries={summaries ?? []} emptyView={renderEmptyView()} />;
 }

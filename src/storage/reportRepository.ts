@@ -31,13 +31,14 @@ export function createReportRepository(jsonStore: JsonStore) {
     if (!deletedIds.has(id)) await jsonStore.write(getPendingFile(id), record);
   }
 
-  async function deletePending(reportId: string): Promise<void> {
-    await jsonStore.delete(getPendingFile(reportId).path);
+  /** The report is saved, so a failure only postpones this until the next launch. */
+  async function deleteSupersededPending(reportId: string): Promise<void> {
+    await jsonStore.delete(getPendingFile(reportId).path).catch(() => undefined);
   }
 
   async function deleteFiles(reportId: string): Promise<void> {
     // In the other order, an interruption would leave a pending file to be recovered.
-    await deletePending(reportId);
+    await jsonStore.delete(getPendingFile(reportId).path);
     await jsonStore.delete(getReportFile(reportId).path);
     deletedIds.add(reportId);
   }
@@ -67,8 +68,7 @@ export function createReportRepository(jsonStore: JsonStore) {
         await indexCache.invalidateEntry(report.id);
         await jsonStore.write(getReportFile(report.id), report);
         await indexCache.putEntry(summarizeReport(report));
-        // `listPending` deletes it at the next launch if this fails.
-        await deletePending(report.id).catch(() => undefined);
+        await deleteSupersededPending(report.id);
         return 'saved';
       }),
 
@@ -80,10 +80,10 @@ export function createReportRepository(jsonStore: JsonStore) {
         const records: PendingRecord[] = [];
         for (const reportId of await jsonStore.listNames(PENDING_DIRECTORY)) {
           if (await isSaved(reportId)) {
-            await deletePending(reportId);
+            await deleteSupersededPending(reportId);
           } else {
-            const { data } = await jsonStore.read(getPendingFile(reportId));
-            if (data) records.push(data);
+            const result = await jsonStore.read(getPendingFile(reportId)).catch(() => null);
+            if (result?.data) records.push(result.data);
           }
         }
         const getTimeMs = ({ report }: PendingRecord) => Date.parse(report.createdAt);

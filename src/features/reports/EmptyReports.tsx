@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { FULL_CHECK_REQUEST } from '../../domain/run';
 import { selectIsPro } from '../../store/access/accessSlice';
 import { useAppSelector } from '../../store/hooks';
-import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Halo } from '../../ui/Halo';
 import { Headline } from '../../ui/Headline';
@@ -18,7 +15,7 @@ export function EmptyReports() {
     ? 'Each check ends in a report that you can keep, compare and share.'
     : 'Each test ends in a report that you can keep and share. The full check is part of Pro.';
   return (
-    <View style={styles.container}>
+    <>
       <Halo icon="document-text-outline" maxDiameter={HALO_DIAMETER} />
       <Headline title="No reports yet" body={body} />
       <Button
@@ -26,10 +23,6 @@ export function EmptyReports() {
         icon={isPro ? 'play' : 'lock-closed'}
         onPress={() => startRun(FULL_CHECK_REQUEST)}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
-});

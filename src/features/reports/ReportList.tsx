@@ -1,12 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { ReportSummary } from '../../domain/reportSummary';
 import { spacing } from '../../theme/tokens';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { formatMonth } from '../../utils/dates';
-import { EmptyReports } from './EmptyReports';
 import { ReportListHeader } from './ReportListHeader';
 import { SwipeableReportCard } from './SwipeableReportCard';
 
@@ -15,10 +14,10 @@ const RENDERED_SCREEN_COUNT = 7;
 // Lets the last card scroll clear of an undo toast.
 const TOAST_CLEARANCE = 84;
 
-type Props = { summaries: ReportSummary[] };
+type Props = { summaries: ReportSummary[]; emptyView: ReactNode };
 
 /** Each row decides its own month heading, so that opening the list never walks all reports. */
-export function ReportList({ summaries }: Props) {
+export function ReportList({ summaries, emptyView }: Props) {
   const listRef = useRef<FlatList<ReportSummary>>(null);
   const [openId, setOpenId] = useState<string | null>(null);
   useScrollToTop(listRef);
@@ -48,7 +47,7 @@ export function ReportList({ summaries }: Props) {
       windowSize={RENDERED_SCREEN_COUNT}
       onScrollBeginDrag={() => setOpenId(null)}
       ListHeaderComponent={<ReportListHeader />}
-      ListEmptyComponent={<EmptyReports />}
+      ListEmptyComponent={<View style={styles.emptyView}>{emptyView}</View>}
       contentContainerStyle={summaries.length > 0 ? styles.content : styles.emptyContent}
     />
   );
@@ -57,5 +56,6 @@ export function ReportList({ summaries }: Props) {
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm, paddingBottom: TOAST_CLEARANCE },
   emptyContent: { flexGrow: 1, paddingTop: spacing.sm },
+  emptyView: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
   row: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
