@@ -23,8 +23,8 @@ export const fileStorage: FileStorage = {
     toPromise(() => {
       const directory = getDataDirectory();
       ensureDirectory(directory);
-      // Android has allowBackup off. The iOS flag persists and is set again at each launch, so a
-      // failure (a full disk) must not keep the app from opening.
+      // Android excludes it in the manifest. The iOS flag persists and is set again at each launch,
+      // so a failure (a full disk) must not keep the app from opening.
       if (Platform.OS === 'ios') {
         ignoreRejection(getIosDeviceStatus().excludeDirectoryFromBackup(directory.uri));
       }
@@ -33,8 +33,8 @@ export const fileStorage: FileStorage = {
   listFileNames: (path) =>
     toPromise(() => {
       const directory = new Directory(getDataDirectory(), path);
-      const entries = directory.exists ? directory.list() : [];
-      return entries.filter((entry) => entry instanceof File).map(({ name }) => name);
+      // `list` creates a native object and parses two URLs per entry, which would slow each launch.
+      return directory.exists ? (directory.info().files ?? []) : [];
     }),
 
   getSizeBytes: (path) =>

@@ -1,3 +1,5 @@
+import { Directory } from 'expo-file-system';
+
 import { isIos, phone } from '../../../test-support/nativeMocks';
 import { deviceStatus } from '../../../test-support/nativeMocks/deviceStatus';
 import { fileStorage } from '../fileStorage';
@@ -26,11 +28,13 @@ it('creates parent directories when writing', async () => {
   expect(await fileStorage.getSizeBytes('reports/a.json')).toBe(4);
 });
 
-it('lists file names without subdirectories', async () => {
+it('lists file names without creating a File for each', async () => {
   await fileStorage.writeText('reports/a.json', '');
-  await fileStorage.writeText('reports/nested/b.json', '');
+  await fileStorage.writeText('reports/b.json', '');
+  const listEntries = jest.spyOn(Directory.prototype, 'list');
 
-  expect(await fileStorage.listFileNames('reports')).toEqual(['a.json']);
+  expect(await fileStorage.listFileNames('reports')).toEqual(['a.json', 'b.json']);
+  expect(listEntries).not.toHaveBeenCalled();
 });
 
 it('replaces the destination when moving', async () => {
