@@ -8,6 +8,7 @@ import { ignoreRejection, withTimeout } from './nativeCall';
 type ReadingListener = (isNear: boolean) => void;
 
 const IOS_SETTLING_TIME_MS = 500;
+const IOS_UNCOVER_TIMEOUT_MS = 3000;
 const ANDROID_MAX_NEAR_DISTANCE_CM = 5;
 
 const getDeviceStatus = () =>
@@ -34,6 +35,20 @@ async function monitorOnIos(onReading: ReadingListener, signal: AbortSignal): Pr
   onReading(isInitiallyNear);
 }
 
+/** The timeout keeps a sensor that is stuck at near from blanking the screen indefinitely. */
+function runWhenUncoveredOnIos(callback: () => void): void {
+  const timer = setTimeout(finishWaiting, IOS_UNCOVER_TIMEOUT_MS);
+  const subscription = getIosDeviceStatus().addListener('onProximityChange', ({ isNear }) => {
+    if (!isNear) finishWaiting();
+  });
+
+  function finishWaiting() {
+    clearTimeout(timer);
+    subscription.remove();
+    callback();
+  }
+}
+
 async function monitorOnAndroid(onReading: ReadingListener, signal: AbortSignal): Promise<void> {
   // Many sensors have two values, and report far as their maximum range, which can be under 5 cm.
   const subscription = getAndroidDeviceStatus().addListener(
@@ -43,15 +58,6 @@ async function monitorOnAndroid(onReading: ReadingListener, signal: AbortSignal)
   );
   signal.addEventListener('abort', () => subscription.remove());
   await startNativeMonitoring(signal);
-}
-
-function skipRepeatedReadings(onReading: ReadingListener): ReadingListener {
-  let wasNear: boolean | undefined;
-  return (isNear) => {
-    if (isNear === wasNear) return;
-    wasNear = isNear;
-    onReading(isNear);
-  };
 }
 
 export function createProximityService(): ProximityService {
@@ -70,9 +76,18 @@ export function createProximityService(): ProximityService {
     async startMonitoring(onReading, signal) {
       if (signal.aborted) return;
       monitorCount += 1;
-      signal.addEventListener('abort', releaseMonitor);
+      let wasNear: boolean | undefined;
+      signal.addEventListener('abort', () => {
+        // If iOS stops monitoring while covered, the next session can start with a stale near state.
+        if (Platform.OS === 'ios' && wasNear) runWhenUncoveredOnIos(releaseMonitor);
+        else releaseMonitor();
+      });
       const monitor = Platform.OS === 'ios' ? monitorOnIos : monitorOnAndroid;
-      await monitor(skipRepeatedReadings(onReading), signal);
+      await monitor((isNear) => {
+        if (isNear === wasNear) return;
+        wasNear = isNear;
+        onReading(isNear);
+      }, signal);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { phone, setProximity } from '../../../test-support/nativeMocks';
 import {
   describeOnAndroid,
+  describeOnIos,
   runTimersUntilSettled,
   setUpFakeTimers,
 } from '../../../test-support/nativeMocks/adapterTestUtils';
@@ -16,6 +17,13 @@ async function startMonitoring(proximity = createProximityService()) {
     proximity.startMonitoring((isNear) => readings.push(isNear), controller.signal),
   );
   return { controller, readings };
+}
+
+async function abortWhileCovered() {
+  const { controller, readings } = await startMonitoring();
+  setProximity(true);
+  controller.abort();
+  return readings;
 }
 
 it.each([true, false])('reports sensor presence %s', async (isPresent) => {
@@ -72,7 +80,42 @@ it('keeps monitoring for a caller that started before the previous one stopped',
   expect(readings).toEqual([false, true]);
 });
 
+it('reports nothing after being aborted while covered', async () => {
+  const readings = await abortWhileCovered();
+
+  setProximity(false);
+
+  expect(readings).toEqual([false, true]);
+});
+
+describeOnIos('on iOS', () => {
+  it('defers stopping until a covered sensor is uncovered', async () => {
+    await abortWhileCovered();
+    expect(phone.isProximityMonitoring).toBe(true);
+
+    setProximity(false);
+
+    expect(phone.isProximityMonitoring).toBe(false);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('stops after a timeout when the sensor stays covered', async () => {
+    await abortWhileCovered();
+
+    await jest.runAllTimersAsync();
+
+    expect(phone.isProximityMonitoring).toBe(false);
+    expect(proximityEvents.listeners.size).toBe(0);
+  });
+});
+
 describeOnAndroid('on Android', () => {
+  it('stops at once while the sensor is covered', async () => {
+    await abortWhileCovered();
+
+    expect(phone.isProximityMonitoring).toBe(false);
+  });
+
   it.each([
     { distanceCm: 1, maximumRangeCm: 1, isNear: false },
     { distanceCm: 0, maximumRangeCm: 1, isNear: true },
