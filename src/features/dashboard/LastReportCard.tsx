@@ -2,7 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectNowMs } from '../../store/access/accessSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectLastFullSummary, selectSummaries } from '../../store/reports/reportSelectors';
+import {
+  selectHasLoadFailed,
+  selectLastFullSummary,
+  selectSummaries,
+} from '../../store/reports/reportSelectors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -11,6 +15,7 @@ import { Pill } from '../../ui/Pill';
 import { SplitRow } from '../../ui/SplitRow';
 import { Touchable } from '../../ui/Touchable';
 import { formatRecentDate } from '../../utils/dates';
+import { UNAVAILABLE } from '../results/deviceWording';
 import { formatCounts } from '../results/reportWording';
 import { OVERALL_PILLS } from '../results/resultAppearance';
 import { ResultStrip } from '../results/ResultStrip';
@@ -19,7 +24,8 @@ import { Skeleton } from './Skeleton';
 type Props = { onOpenReport: (reportId: string) => void };
 
 export function LastReportCard({ onOpenReport }: Props) {
-  const isLoading = useAppSelector((state) => selectSummaries(state) === null);
+  const isLoaded = useAppSelector((state) => selectSummaries(state) !== null);
+  const hasLoadFailed = useAppSelector(selectHasLoadFailed);
   const summary = useAppSelector(selectLastFullSummary);
   const nowMs = useAppSelector(selectNowMs);
 
@@ -30,17 +36,24 @@ export function LastReportCard({ onOpenReport }: Props) {
   );
 
   if (!summary) {
+    const isLoading = !isLoaded && !hasLoadFailed;
     return (
       <Card>
         <SplitRow>
           {title}
-          {isLoading ? <Skeleton variant="badge" width={72} /> : <Pill label="None yet" />}
+          {isLoading ? (
+            <Skeleton variant="badge" width={72} />
+          ) : (
+            <Pill label={isLoaded ? 'None yet' : UNAVAILABLE} />
+          )}
         </SplitRow>
         <ResultStrip statusByTestId={{}} />
         {isLoading ? (
           <Skeleton variant="body" width={200} />
         ) : (
-          <AppText tone="neutral">Run a full check to see it here.</AppText>
+          <AppText tone="neutral">
+            {isLoaded ? 'Run a full check to see it here.' : 'Open Reports to try again.'}
+          </AppText>
         )}
       </Card>
     );
