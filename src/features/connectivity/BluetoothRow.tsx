@@ -34,7 +34,7 @@ export function BluetoothRow({ bluetoothState, onRefresh }: Props) {
         trailing={
           <View style={styles.action}>
             <TextButton
-              label="Show"
+              label="Show status"
               accessibilityLabel="Show Bluetooth status"
               onPress={startRequest}
             />

@@ -50,7 +50,7 @@ export function describeConnection(state: ConnectivityState): ConnectionSummary 
   if (internetReachable === false) {
     return {
       title: 'No internet',
-      body: `Connected over ${linkName}, but the internet can’t be reached.`,
+      body: `On ${linkName}, but it can’t reach the internet.`,
       shortText: `${shortText}, no internet`,
       tone: 'warning',
       icon: 'alert-circle-outline',

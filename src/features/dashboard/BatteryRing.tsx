@@ -7,19 +7,18 @@ import { getArcPath, RING_CENTER, RING_RADIUS, RING_STROKE_WIDTH } from '../../u
 import { formatBatteryLevel } from '../results/deviceWording';
 import { getBatteryTone } from './powerAppearance';
 
-const RING_SIZE = 104;
 // An SVG arc whose ends coincide draws nothing; the round caps close the remaining gap.
 const FULL_ARC_DEG = 359;
 
-type Props = { snapshot: DeviceSnapshot | null };
+type Props = { snapshot: DeviceSnapshot | null; size: number };
 
-export function BatteryRing({ snapshot }: Props) {
+export function BatteryRing({ snapshot, size }: Props) {
   const palette = usePalette();
   const level = snapshot?.batteryLevel ?? null;
   const levelText = formatBatteryLevel(level);
   return (
     <RingFrame
-      size={RING_SIZE}
+      size={size}
       value={level === null ? '–' : levelText}
       caption="Battery"
       accessibilityLabel={`Battery: ${snapshot ? levelText : 'Loading'}`}

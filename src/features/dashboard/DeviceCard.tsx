@@ -11,14 +11,22 @@ import { Skeleton } from './Skeleton';
 
 // At the default text size. With less room than this, the details move below the ring.
 const MIN_DETAILS_WIDTH = 128;
+// Fits two rows of pills, so that a change of power state does not move the cards below.
+const MIN_DETAILS_HEIGHT = 110;
+const RING_SIZE = 104;
+const NARROW_RING_SIZE = 84;
+const NARROW_WINDOW_WIDTH = 360;
 
 type Props = { snapshot: DeviceSnapshot | null };
 
 export function DeviceCard({ snapshot }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   return (
     <Card style={styles.card}>
-      <BatteryRing snapshot={snapshot} />
+      <BatteryRing
+        snapshot={snapshot}
+        size={width < NARROW_WINDOW_WIDTH ? NARROW_RING_SIZE : RING_SIZE}
+      />
       <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
         {snapshot ? (
           <>
@@ -46,7 +54,13 @@ export function DeviceCard({ snapshot }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
-  details: { flexGrow: 1, flexShrink: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  details: { flexGrow: 1, flexShrink: 1, minHeight: MIN_DETAILS_HEIGHT, justifyContent: 'center' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -1,6 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import { TEST_IDS } from '../../domain/testDefinitions';
 import { selectIsPro } from '../../store/access/accessSlice';
 import { useAppSelector } from '../../store/hooks';
+import { radius } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ItemRow } from '../../ui/ItemRow';
@@ -14,6 +18,7 @@ const SUBTITLE = `${TEST_IDS.length} tests, about 2 minutes`;
 type Props = { onPress: () => void };
 
 export function FullCheckButton({ onPress }: Props) {
+  const styles = useStyles();
   const isPro = useAppSelector(selectIsPro);
   return (
     <Touchable
@@ -30,7 +35,9 @@ export function FullCheckButton({ onPress }: Props) {
             isPro ? (
               <Icon name="chevron-forward" size={18} tone="accent" />
             ) : (
-              <Pill label="Pro" tone="accent" icon="lock-closed" />
+              <View style={styles.pillBackground}>
+                <Pill label="Pro" tone="accent" icon="lock-closed" />
+              </View>
             )
           }
         />
@@ -38,3 +45,10 @@ export function FullCheckButton({ onPress }: Props) {
     </Touchable>
   );
 }
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    // The pill's tint over the card's tint would leave its text under 4.5:1.
+    pillBackground: { borderRadius: radius.card, backgroundColor: palette.surface },
+  }),
+);

@@ -85,5 +85,5 @@ export function LastReportCard({ onOpenReport }: Props) {
 
 const styles = StyleSheet.create({
   counts: { flexShrink: 1 },
-  date: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  date: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
 });

@@ -11,11 +11,13 @@ import { Sparkline } from './Sparkline';
 
 // Fits "−10.00" at the default text size, so the chart does not resize with the value.
 const VALUE_WIDTH = 58;
+// AppText stops growing at 200%.
+const MAX_VALUE_WIDTH = 2 * VALUE_WIDTH;
 
 type Props = { sensor: MotionSensor; history: SampleHistory<Vector3> };
 
 export function MotionReadout({ sensor, history }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const valueWidth = Math.min(VALUE_WIDTH * useWindowDimensions().fontScale, MAX_VALUE_WIDTH);
   const samples = useSyncExternalStore(history.subscribe, history.getSamples);
   // Screen readers repeat a focused element's label whenever it changes.
   const throttledSamples = useSyncExternalStore(history.subscribe, history.getThrottledSamples);
@@ -30,11 +32,7 @@ export function MotionReadout({ sensor, history }: Props) {
               {axis}
             </AppText>
             <Sparkline samples={normalizeAxis(sensor, samples, axis)} />
-            <AppText
-              variant="strong"
-              isTabular
-              style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}
-            >
+            <AppText variant="strong" isTabular style={[styles.value, { minWidth: valueWidth }]}>
               {latest ? formatNumber(latest[axis], 2) : '–'}
             </AppText>
           </View>

@@ -7,9 +7,12 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import type { IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
-import { ItemRow } from '../../ui/ItemRow';
 import { Pill, type PillProps } from '../../ui/Pill';
+import { SplitRow } from '../../ui/SplitRow';
 import type { SensorStatus } from './useSensor';
+
+// Any larger, and "Accelerometer" would break mid-word on a narrow phone.
+const MAX_TITLE_SCALE = 1.6;
 
 type CardStatus = SensorStatus | 'off';
 
@@ -51,25 +54,34 @@ export function SensorCard({
   };
   const problem = problems[status];
   return (
-    <Card style={styles.card}>
-      <ItemRow
-        title={title}
-        subtitle={problem ? undefined : subtitle}
-        leading={<IconTile icon={icon} tone={status === 'missing' ? 'neutral' : 'accent'} />}
-        trailing={<Pill {...STATUS_PILLS[status]} />}
-      />
-      <View style={styles.body}>
-        {problem ? <AppText tone="neutral">{problem}</AppText> : children}
-        {problem && status !== 'missing' && (
-          <Button label="Try again" variant="secondary" onPress={onRetry} />
-        )}
-        {footer}
+    <Card>
+      <View accessible style={styles.header}>
+        <IconTile icon={icon} tone={status === 'missing' ? 'neutral' : 'accent'} />
+        <View style={styles.labels}>
+          <SplitRow>
+            <AppText variant="strong" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
+              {title}
+            </AppText>
+            <Pill {...STATUS_PILLS[status]} />
+          </SplitRow>
+          {!problem && (
+            <AppText variant="caption" tone="neutral">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
       </View>
+      {problem ? <AppText tone="neutral">{problem}</AppText> : children}
+      {problem && status !== 'missing' && (
+        <Button label="Try again" variant="secondary" onPress={onRetry} />
+      )}
+      {footer}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, gap: 0 },
-  body: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+  title: { maxWidth: '100%' },
 });

@@ -69,13 +69,11 @@ it.each([
   'does not call another link with reachability %p offline',
   async (internetReachable, expected) => {
     const { user, services } = await renderApp();
-    jest
-      .spyOn(services.connectivity, 'getState')
-      .mockResolvedValue({
-        ...SAMPLE_CONNECTIVITY[PLATFORM],
-        wifiConnected: false,
-        internetReachable,
-      });
+    jest.spyOn(services.connectivity, 'getState').mockResolvedValue({
+      ...SAMPLE_CONNECTIVITY[PLATFORM],
+      wifiConnected: false,
+      internetReachable,
+    });
 
     await pressButton(user, /^Connectivity/);
 
