@@ -32,7 +32,7 @@ it('waits for a first reading without showing a value', async () => {
 it('shows the latest value of each axis', async () => {
   const sendSample = await renderManualSensors();
 
-  await sendSample('gyroscope', { x: 0.412, y: -0.07, z: -0.001 });
+  sendSample('gyroscope', { x: 0.412, y: -0.07, z: -0.001 });
 
   expect(getChart(/^Gyroscope/)).toHaveTextContent('x0.41y−0.07z0.00');
   expect(screen.getByText('Live')).toBeOnTheScreen();
@@ -41,11 +41,11 @@ it('shows the latest value of each axis', async () => {
 it('renders only the readout of the sensor that sent a sample', async () => {
   const sendSample = await renderManualSensors();
   const renderText = jest.spyOn(appTextModule, 'AppText');
-  await sendSample('accelerometer', { x: 0, y: 0, z: -1 });
-  await sendSample('gyroscope', { x: 0, y: 0, z: 0 });
+  sendSample('accelerometer', { x: 0, y: 0, z: -1 });
+  sendSample('gyroscope', { x: 0, y: 0, z: 0 });
   renderText.mockClear();
 
-  await sendSample('accelerometer', { x: 0.1, y: 0.2, z: 0.3 });
+  sendSample('accelerometer', { x: 0.1, y: 0.2, z: 0.3 });
 
   const renderedTexts = renderText.mock.calls.map(([props]) => props.children);
   expect(renderedTexts).toEqual(['x', '0.10', 'y', '0.20', 'z', '0.30']);
@@ -64,11 +64,11 @@ it('changes a chart’s text equivalent at most once per 5 s', async () => {
 
 it('stops calling a sensor live when its samples stop, until the next one', async () => {
   const sendSample = await renderManualSensors();
-  await sendSample('gyroscope', { x: 0, y: 0, z: 0 });
+  sendSample('gyroscope', { x: 0, y: 0, z: 0 });
 
   await advanceTime(3000);
   expect(screen.getAllByText('No readings')).toHaveLength(2);
-  await sendSample('gyroscope', { x: 0, y: 0, z: 0 });
+  sendSample('gyroscope', { x: 0, y: 0, z: 0 });
   expect(screen.getByText('Live')).toBeOnTheScreen();
 });
 
