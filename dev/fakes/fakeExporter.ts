@@ -7,6 +7,13 @@ export type FakeExporter = ExportService & {
   sharedContents: ExportContent[];
 };
 
+/** Stands in for the share sheet in the browser preview, which shows the PDF as its HTML. */
+function openInNewTab({ format, body }: ExportContent): void {
+  if (typeof document === 'undefined') return;
+  const type = `text/${format === 'pdf' ? 'html' : 'plain'};charset=utf-8`;
+  window.open(URL.createObjectURL(new Blob([body], { type })));
+}
+
 export function createFakeExporter(phone: FakePhone, clock: ClockService): FakeExporter {
   const entryById = new Map<string, { file: ExportFile; content: ExportContent }>();
   const sharedContents: ExportContent[] = [];
@@ -25,6 +32,7 @@ export function createFakeExporter(phone: FakePhone, clock: ClockService): FakeE
         return Promise.reject(new Error(`Could not share export ${id}`));
       }
       sharedContents.push(entry.content);
+      openInNewTab(entry.content);
       return shareBehavior === 'hanging' ? new Promise(() => undefined) : Promise.resolve();
     },
     listFiles: () => Promise.resolve([...entryById.values()].map(({ file }) => file)),

@@ -68,7 +68,7 @@ const EXPECTED_CONTENT = [
   'Speaker Passed Measured Digits matched on the first try 9 s',
   'Microphone Passed Confirmed by tester Loudest −11 dBFS (needs −50) 12 s',
   'Vibration Passed Confirmed by tester 4 s',
-  'Camera Passed Confirmed by tester Back camera passed, front camera passed 14 s',
+  'Camera Passed Confirmed by tester Back camera passed Front camera passed 14 s',
   'Flashlight Skipped Skipped by tester 0 s',
   'Motion Passed Measured 52° forward, 58° sideways',
   'Proximity Passed Measured Covered after 2.1 s (limit 15 s) 2 s',

@@ -26,7 +26,6 @@ test('issues, editing and sharing', async ({ page }) => {
   await updatePhone(page, { isDiskFull: true, shareBehavior: 'rejecting' });
   await page.getByRole('textbox').fill('Right edge only.');
   await tapButton(page, 'Done');
-  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
   await captureState(page, 'report-detail-could-not-save');
 
   await updatePhone(page, { isDiskFull: false });

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Report } from '../../domain/report';
 import { createRerunRequest } from '../../domain/run';
+import { useAppSelector } from '../../store/hooks';
+import { selectSaveProblem } from '../../store/reports/reportSelectors';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
@@ -31,11 +33,16 @@ export function ReportView({ report }: Props) {
   const startRun = useStartRun();
   const { shareState, shareReport } = useShareReport(report);
   const [editedField, setEditedField] = useState<EditableField | null>(null);
+  const hasWriteFailed = useAppSelector(
+    (state) => selectSaveProblem(state, report.id) === 'write_failed',
+  );
   useDeleteButton(report.id);
 
   return (
     <View style={[styles.view, isShareInProgress(shareState) && styles.inert]}>
       <Page
+        // Remounting scrolls to the notice, which an edit further down would leave out of view.
+        key={String(hasWriteFailed)}
         footer={<ShareBar shareState={shareState} onShare={(format) => void shareReport(format)} />}
       >
         <SaveProblemNotice reportId={report.id} />

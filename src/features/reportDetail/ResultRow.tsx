@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/usePalette';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
@@ -14,6 +15,7 @@ import { ResultEvidence } from './ResultEvidence';
 type Props = { description: ResultDescription; onEditNote: () => void };
 
 export function ResultRow({ description, onEditNote }: Props) {
+  const styles = useStyles();
   const { testId, title, pill, note } = description;
   return (
     <View>
@@ -29,6 +31,11 @@ export function ResultRow({ description, onEditNote }: Props) {
               {formatMethodAndDuration(description)}
             </AppText>
             <ResultEvidence description={description} />
+            {note !== null && note !== '' && (
+              <View style={styles.note}>
+                <AppText variant="caption">{note}</AppText>
+              </View>
+            )}
           </View>
         </View>
       </View>
@@ -46,19 +53,30 @@ export function ResultRow({ description, onEditNote }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  content: { flex: 1 },
-  details: {
-    minHeight: spacing.xxl + spacing.xs,
-    gap: spacing.xs,
-    paddingRight: sizes.touchTarget - spacing.md,
-  },
-  noteButton: {
-    position: 'absolute',
-    right: -spacing.sm,
-    bottom: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+// The part of the row that the note button's glyph needs.
+const NOTE_GLYPH_SPACE = 28;
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+    content: { flex: 1 },
+    details: {
+      minHeight: NOTE_GLYPH_SPACE,
+      gap: spacing.xs,
+      paddingRight: NOTE_GLYPH_SPACE,
+    },
+    note: {
+      marginTop: spacing.xs,
+      paddingLeft: spacing.sm,
+      borderLeftWidth: 2,
+      borderLeftColor: palette.accent.border,
+    },
+    noteButton: {
+      position: 'absolute',
+      right: -spacing.sm,
+      bottom: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  }),
+);

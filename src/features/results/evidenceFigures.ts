@@ -24,9 +24,9 @@ export type EvidenceFigure = {
   legend: string | null;
 };
 
-const CELL_PITCH = 8;
-const CELL_STROKE_WIDTH = 3;
-const CELL_SIDE = 3.6;
+const CELL_PITCH = 7;
+const CELL_STROKE_WIDTH = 2;
+const CELL_SIDE = 3.8;
 
 const BAR_PITCH = 3.6;
 const BAR_STROKE_WIDTH = 2;
@@ -57,7 +57,7 @@ function createTouchMap(untouchedIndexes: number[]): EvidenceFigure {
     height: GRID_ROW_COUNT * CELL_PITCH,
     layers: [createLayer(touchedIndexes, null), createLayer(untouchedIndexes, 'danger')],
     label: `Map of the screen with ${formatCount(untouchedIndexes.length, 'untouched square')}`,
-    legend: 'Marked squares got no touch',
+    legend: 'Marked ones got no touch',
   };
 }
 

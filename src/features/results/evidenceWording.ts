@@ -78,7 +78,10 @@ function describeMicrophone({ metrics: { peakDb } }: TestResult): Line[] {
 function describeCamera({ evidence }: TestResult): Line[] {
   if (!evidence?.cameraStatuses) return [];
   const { back, front } = evidence.cameraStatuses;
-  return [`Back camera ${CAMERA_STATUS_LABELS[back]}, front camera ${CAMERA_STATUS_LABELS[front]}`];
+  return [
+    `Back camera ${CAMERA_STATUS_LABELS[back]}`,
+    `Front camera ${CAMERA_STATUS_LABELS[front]}`,
+  ];
 }
 
 function describeMotion({ status, metrics }: TestResult): Line[] {

@@ -13,7 +13,7 @@ import { getSegmentTones } from '../../results/resultAppearance';
 import { html, type Markup } from './markup';
 
 const CHECK_PATH = 'M33 52 45 64 68 38';
-const FIGURE_SCALE = 0.8;
+const FIGURE_SCALE = 0.85;
 
 // The icon font cannot be loaded by the print web view. Each glyph is drawn in a 12 × 12 box.
 const GLYPH_PATHS: Record<Tone, string> = {
@@ -37,10 +37,14 @@ export function renderBrandMark(): Markup {
   </svg>`;
 }
 
+function getSegmentColor(tone: Tone | null): string {
+  if (!tone) return palette.border;
+  // The success and danger fills print as the same grey.
+  return tone === 'danger' ? palette.danger.text : palette[tone].fill;
+}
+
 export function renderRing({ results, passed, plannedTestIds }: Report): Markup {
-  const colors = getSegmentTones(getStatusByTestId(results)).map((tone) =>
-    tone ? palette[tone].fill : palette.border,
-  );
+  const colors = getSegmentTones(getStatusByTestId(results)).map(getSegmentColor);
   return html`<svg class="ring" viewBox="${RING_VIEW_BOX}" stroke-width="${RING_STROKE_WIDTH}">
     ${renderSegments(colors)}
     <text class="ring-value" x="${RING_CENTER}" y="51">${passed}/${plannedTestIds.length}</text>

@@ -4,16 +4,25 @@ import { renderFigure, renderPill } from './graphics';
 import { html, type Markup } from './markup';
 import { renderUserText } from './renderUserText';
 
-function renderEvidence({ figure, evidenceLines, note }: ResultDescription): Markup {
+function renderEvidence({ figure, evidenceLines }: ResultDescription): Markup {
   const isStacked = figure !== null && figure.width > figure.height;
   return html`<div class="evidence ${isStacked ? 'stacked' : ''}">
     ${figure && renderFigure(figure)}
     <div>
       ${evidenceLines.map((line) => html`<p>${line}</p>`)}
       ${figure?.legend ? html`<p class="muted">${figure.legend}</p>` : null}
-      ${renderUserText(note ?? '')}
     </div>
   </div>`;
+}
+
+/** Labelled, so that a reader cannot take the tester's words for a measurement. */
+function renderNote({ note }: ResultDescription): Markup | null {
+  const quotation = renderUserText(note ?? '');
+  return (
+    quotation &&
+    html`<p class="muted">Tester’s note</p>
+      ${quotation}`
+  );
 }
 
 function renderRow(description: ResultDescription): Markup {
@@ -21,7 +30,7 @@ function renderRow(description: ResultDescription): Markup {
     <th scope="row">${description.title}</th>
     <td>${renderPill(description.pill)}</td>
     <td>${description.method}</td>
-    <td>${renderEvidence(description)}</td>
+    <td>${renderEvidence(description)}${renderNote(description)}</td>
     <td class="time-column">${description.duration}</td>
   </tr>`;
 }

@@ -71,7 +71,7 @@ td .pill { margin-top: -2px; }
 .method-column { width: 132px; }
 .time-column { width: 66px; padding-right: 0; text-align: right; }
 .evidence { display: flex; align-items: flex-start; }
-.evidence > svg { margin-right: 12px; }
+.evidence > svg { margin: 0 12px 2px 0; }
 .evidence > div { flex: 1; min-width: 0; }
 .evidence.stacked { flex-direction: column-reverse; }
 .evidence.stacked > div { flex: none; width: 100%; margin-bottom: 2px; }

@@ -60,16 +60,16 @@ it.each<[TestId, Fields, string[]]>([
   ['flashlight', { ...skipped, reason: 'unsupported' }, ['No flashlight found']],
   ['vibration', { ...skipped, reason: null }, ['An error stopped the test']],
   ['vibration', {}, []],
-  ['camera', failed, ['Back camera passed, front camera failed']],
+  ['camera', failed, ['Back camera passed', 'Front camera failed']],
   [
     'camera',
     { ...failed, evidence: { cameraStatuses: { back: 'failed', front: 'unsupported' } } },
-    ['Back camera failed, front camera not found'],
+    ['Back camera failed', 'Front camera not found'],
   ],
   [
     'camera',
     { ...skipped, evidence: { cameraStatuses: { back: 'error', front: 'skipped' } } },
-    ['Back camera could not start, front camera skipped'],
+    ['Back camera could not start', 'Front camera skipped'],
   ],
   ['motion', {}, ['52° forward, 58° sideways (needs 45°)', 'Fastest turn 2.4 rad/s']],
   [
@@ -121,7 +121,7 @@ it('draws an untouched cell at its column and row', () => {
     evidence: { untouchedCellIndexes: [17] },
   })?.figure;
 
-  expect(figure?.layers.find(({ tone }) => tone === 'danger')?.path).toMatch(/^M9.5 17.5[^M]+$/);
+  expect(figure?.layers.find(({ tone }) => tone === 'danger')?.path).toMatch(/^M8 15h[^M]+$/);
 });
 
 it('draws no touch map for a skipped grid, whose cells were never tried', () => {
