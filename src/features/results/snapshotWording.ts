@@ -9,7 +9,7 @@ import {
   UNAVAILABLE,
 } from './deviceWording';
 
-export type Fact = { label: string; value: string };
+type Fact = { label: string; value: string };
 
 /** The phone at the time of the report. Never includes the Wi-Fi name or the IP address. */
 export function describeSnapshot({ snapshot, connectivity }: Report): Fact[] {

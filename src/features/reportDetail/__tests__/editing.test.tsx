@@ -1,13 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildReport } from '../../../../dev/sampleReports';
 import { pressButton } from '../../../../test-support/interactions';
 import { advanceTime } from '../../../../test-support/renderApp';
-import {
-  enterText,
-  readStoredReport,
-  renderReportDetail,
-} from '../../../../test-support/reportDetailSteps';
+import { renderReportDetail } from '../../../../test-support/reportDetailSteps';
+import { readSavedReports } from '../../../../test-support/savedReports';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
@@ -20,12 +17,12 @@ const FIELDS = {
 type FieldName = keyof typeof FIELDS;
 
 async function startEditing(fieldName: FieldName, text: string) {
-  const report = buildReport({ title: 'Day one' });
-  const app = await renderReportDetail(report);
-  await enterText(app.user, FIELDS[fieldName].button, FIELDS[fieldName].label, text);
+  const app = await renderReportDetail(buildReport({ title: 'Day one' }));
+  await pressButton(app.user, FIELDS[fieldName].button);
+  fireEvent.changeText(screen.getByLabelText(FIELDS[fieldName].label), text);
 
   async function readStoredText() {
-    const stored = await readStoredReport(app.services, report.id);
+    const [stored] = await readSavedReports(app);
     const resultNote = stored?.results.find(({ testId }) => testId === 'speaker')?.note;
     return { title: stored?.title, note: stored?.note, resultNote }[fieldName];
   }
