@@ -7,6 +7,8 @@ import type { Report } from '../src/domain/report';
 import { openTab, pressButton } from './interactions';
 import { advanceTime, renderApp, type User } from './renderApp';
 
+const SETTLE_DURATION_MS = 200;
+
 export async function renderReportsTab(scenario: Scenario = {}) {
   const app = await renderApp(scenario);
   await openTab(app.user, 'Reports');
@@ -29,7 +31,7 @@ export async function swipeCardLeft({ id }: Report, distance: number) {
       { state: State.END, ...event },
     ]),
   );
-  await advanceTime(0);
+  await advanceTime(SETTLE_DURATION_MS);
 }
 
 export async function deleteBySwipe(user: User, report: Report) {

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { dragFinger } from './app';
 
 const SWIPE_STEP_COUNT = 8;
+// Chromium takes a tap straight after a fast swipe as the end of a fling, and drops it.
+const FLING_DURATION_MS = 600;
 
 export function getReportCard(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title}\\. `) });
@@ -16,4 +18,5 @@ export async function swipeCardLeft(page: Page, title: string, distance: number)
     y: bounds.y + bounds.height / 2,
   }));
   await dragFinger(page, points);
+  await page.waitForTimeout(FLING_DURATION_MS);
 }

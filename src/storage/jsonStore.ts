@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { FileStorage } from '../services/fileStorage';
 
 const SCHEMA_VERSION = 1;
-const DEFAULT_MAX_SIZE_BYTES = 1_000_000;
+const MAX_SIZE_BYTES = 1_000_000;
 const EXTENSION = '.json';
 const TEMPORARY_EXTENSION = '.json.tmp';
 
@@ -18,7 +18,8 @@ export type JsonFile<Data> = {
   /** Without the extension. */
   path: string;
   schema: v.GenericSchema<unknown, Data>;
-  maxSizeBytes?: number;
+  /** A cache is rebuilt when invalid, so it has no size limit and its writes are not verified. */
+  isCache?: boolean;
 };
 
 /** `invalid` covers a corrupt file, an oversized file and another `schemaVersion`. */
@@ -42,6 +43,15 @@ function parse<Data>(text: string, schema: JsonFile<Data>['schema']): ReadResult
   return result.success
     ? { status: 'valid', data: result.output }
     : { status: 'invalid', data: null };
+}
+
+function assertReadable(path: string, text: string, schema: v.GenericSchema): void {
+  if (text.length > MAX_SIZE_BYTES) {
+    throw new Error(`Size of ${path} is ${text.length} bytes; maximum is ${MAX_SIZE_BYTES}`);
+  }
+  if (parse(text, schema).status !== 'valid') {
+    throw new Error(`Data for ${path} does not match its schema`);
+  }
 }
 
 function getBaseNames(fileNames: string[], extension: string): string[] {
@@ -68,28 +78,20 @@ export function createJsonStore(files: FileStorage) {
 
   return {
     /** Rejects on an I/O error. */
-    read: <Data>({ path, schema, maxSizeBytes = DEFAULT_MAX_SIZE_BYTES }: JsonFile<Data>) =>
+    read: <Data>({ path, schema, isCache }: JsonFile<Data>) =>
       enqueue(async (): Promise<ReadResult<Data>> => {
         await recoverWrite(path);
         const sizeBytes = await files.getSizeBytes(path + EXTENSION);
         if (sizeBytes === null) return { status: 'missing', data: null };
-        if (sizeBytes > maxSizeBytes) return { status: 'invalid', data: null };
+        if (!isCache && sizeBytes > MAX_SIZE_BYTES) return { status: 'invalid', data: null };
         return parse(await files.readText(path + EXTENSION), schema);
       }),
 
     /** Rejects on an I/O error, and for `data` that `read` would report as invalid. */
-    write: <Data extends object>(
-      { path, schema, maxSizeBytes = DEFAULT_MAX_SIZE_BYTES }: JsonFile<Data>,
-      data: Data,
-    ) =>
+    write: <Data extends object>({ path, schema, isCache }: JsonFile<Data>, data: Data) =>
       enqueue(async () => {
         const text = serialize(data);
-        if (text.length > maxSizeBytes) {
-          throw new Error(`Size of ${path} is ${text.length} bytes; maximum is ${maxSizeBytes}`);
-        }
-        if (parse(text, schema).status !== 'valid') {
-          throw new Error(`Data for ${path} does not match its schema`);
-        }
+        if (!isCache) assertReadable(path, text, schema);
         await recoverWrite(path);
         await files.writeText(path + TEMPORARY_EXTENSION, text);
         await files.moveFile(path + TEMPORARY_EXTENSION, path + EXTENSION);

@@ -28,7 +28,7 @@ export type PendingRecord = v.InferOutput<typeof pendingRecordSchema>;
 export const INDEX_FILE: JsonFile<ReportIndex> = {
   path: 'index',
   schema: indexSchema,
-  maxSizeBytes: Infinity,
+  isCache: true,
 };
 
 // The id checks keep a copied or renamed file from appearing as a duplicate.

@@ -8,6 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { DoubleTapGuard } from '../hardwareTests/shared/DoubleTapGuard';
 import { ReportCard } from './ReportCard';
 
 type Props = { onConfirm: (deletedReportId: string) => void; onClose: () => void };
@@ -23,14 +24,14 @@ export function ReplaceReportSheet({ onConfirm, onClose }: Props) {
         title="Delete this report?"
         onClose={onClose}
         footer={
-          <>
+          <DoubleTapGuard style={styles.actions}>
             <Button
               variant="danger"
               label="Delete and save"
               onPress={() => onConfirm(selection.id)}
             />
             <Button variant="secondary" label="Choose another" onPress={() => setSelection(null)} />
-          </>
+          </DoubleTapGuard>
         }
       >
         <ReportCard summary={selection} />
@@ -51,5 +52,6 @@ export function ReplaceReportSheet({ onConfirm, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
   list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -21,9 +21,9 @@ type Props = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityA
 export function ReportCard({ summary, onPress, ...accessibilityProps }: Props) {
   const card = (
     <Card style={styles.card}>
-      <View>
+      <View style={styles.heading}>
         <SplitRow>
-          <AppText variant="strong" numberOfLines={2} style={styles.title}>
+          <AppText variant="strong" style={styles.title}>
             {summary.title}
           </AppText>
           <Pill {...OVERALL_PILLS[summary.overall]} />
@@ -46,10 +46,8 @@ export function ReportCard({ summary, onPress, ...accessibilityProps }: Props) {
   );
 }
 
-// Below this width the pill moves to its own line.
-const MIN_TITLE_WIDTH = 128;
-
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm + 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
+  card: { gap: spacing.md, paddingVertical: spacing.md },
+  heading: { gap: 2 },
+  title: { flexShrink: 1 },
 });

@@ -16,8 +16,6 @@ import { ReportCard } from './ReportCard';
 import { REVEAL_WIDTH, useSwipeToDelete } from './useSwipeToDelete';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
-// The button has a fixed width.
-const MAX_LABEL_SCALE = 1.5;
 
 type Props = {
   summary: ReportSummary;
@@ -34,7 +32,7 @@ export const SwipeableReportCard = memo(function SwipeableReportCard({
   const { onAccent } = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useNavigation<StackNavigation>();
-  const { gesture, translateX, isDragging } = useSwipeToDelete({
+  const { gesture, translateX, isMoving } = useSwipeToDelete({
     gestureTestId: `swipe-${summary.id}`,
     isOpen,
     onOpenChange: (shouldOpen) => onOpenIdChange(shouldOpen ? summary.id : null),
@@ -47,20 +45,18 @@ export const SwipeableReportCard = memo(function SwipeableReportCard({
   }
 
   function handlePress() {
+    // The release of a drag is not a press.
+    if (isMoving) return;
     onOpenIdChange(null);
     if (!isOpen) navigation.navigate('ReportDetail', { reportId: summary.id });
   }
 
   return (
     <View>
-      {(isOpen || isDragging) && (
+      {(isOpen || isMoving) && (
         <Touchable aria-label="Delete" onPress={handleDelete} style={styles.deleteButton}>
           <Icon name="trash" size={22} color={onAccent} />
-          <AppText
-            variant="bodyStrong"
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            style={{ color: onAccent }}
-          >
+          <AppText variant="badge" style={{ color: onAccent }}>
             Delete
           </AppText>
         </Touchable>

@@ -20,35 +20,37 @@ type Options = {
 /** A short swipe to the left opens the row by `REVEAL_WIDTH`; a long one deletes it. */
 export function useSwipeToDelete({ gestureTestId, isOpen, onOpenChange, onDelete }: Options) {
   const [translateX] = useState(() => new Animated.Value(0));
-  const [isDragging, setIsDragging] = useState(false);
+  const [phase, setPhase] = useState<'resting' | 'dragging' | 'settling'>('resting');
   const fullSwipeDistance = useWindowDimensions().width * FULL_SWIPE_WIDTH_RATIO;
   const restingX = isOpen ? -REVEAL_WIDTH : 0;
 
   useEffect(() => {
-    if (isDragging) return;
+    if (phase === 'dragging') return;
     const animation = Animated.timing(translateX, {
       toValue: restingX,
       duration: SETTLE_DURATION_MS,
       useNativeDriver: true,
     });
-    animation.start();
+    animation.start(({ finished }) => {
+      if (finished && phase === 'settling') setPhase('resting');
+    });
     return () => animation.stop();
-  }, [isDragging, restingX, translateX]);
+  }, [phase, restingX, translateX]);
 
   const gesture = Gesture.Pan()
     .withTestId(gestureTestId)
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => setIsDragging(true))
+    .onStart(() => setPhase('dragging'))
     .onUpdate(({ translationX }) => translateX.setValue(Math.min(0, restingX + translationX)))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      setIsDragging(false);
+      setPhase('settling');
       if (!isCompleted) return;
       const distance = -(restingX + translationX);
       if (distance > fullSwipeDistance) onDelete();
       else onOpenChange(distance - velocityX * FLICK_PROJECTION_SEC > REVEAL_WIDTH / 2);
     });
 
-  return { gesture, translateX, isDragging };
+  return { gesture, translateX, isMoving: phase !== 'resting' };
 }

@@ -7,7 +7,6 @@ import { createJsonStore } from '../jsonStore';
 const NOTE_FILE = {
   path: 'note',
   schema: v.object({ text: v.string(), count: v.optional(v.number()) }),
-  maxSizeBytes: 200,
 };
 
 const serializeNote = (text: string) => JSON.stringify({ schemaVersion: 1, text });
@@ -65,7 +64,7 @@ it('keeps the only copy, in the temporary file, when the next write fails too', 
 });
 
 it.each([
-  ['exceeds the size limit', { text: '你'.repeat(100) }, 'maximum is 200'],
+  ['exceeds the size limit', { text: '你'.repeat(400_000) }, 'maximum is 1000000'],
   ['does not survive JSON', { text: 'new', count: Infinity }, 'does not match its schema'],
 ])('refuses data that %s, and keeps the old file', async (_description, data, message) => {
   const { jsonStore, readText } = prepareJsonStore({ 'note.json': serializeNote('old') });

@@ -2,14 +2,24 @@ import { screen } from '@testing-library/react-native';
 
 import { buildKilledRunFiles, buildWaitingRunFiles } from '../../../../dev/samplePendingFiles';
 import { buildReport } from '../../../../dev/sampleReports';
-import { openTab, pressButton } from '../../../../test-support/interactions';
+import { openTab, pressButton, waitForText } from '../../../../test-support/interactions';
 import { advanceTime, renderApp } from '../../../../test-support/renderApp';
 import { getCardTitles } from '../../../../test-support/reportListSteps';
 import { buildNumberedReports, getReportPath } from '../../../../test-support/reportStore';
+import { runVibrationTest } from '../../../../test-support/runnerSteps';
 
 const WAITING_TITLE = 'A report is waiting to be saved';
 const LIMIT_TITLE = 'This report is not saved yet';
 const report = buildReport({ title: 'New' });
+
+it('shows the results of a run that ends on a full disk under "Could not save"', async () => {
+  const app = await renderApp({ isDiskFull: true });
+
+  await runVibrationTest(app);
+
+  expect(await waitForText('Could not save')).toBeOnTheScreen();
+  expect(screen.getByText('1 passed, 0 failed, 0 skipped')).toBeOnTheScreen();
+});
 
 describe('a killed run', () => {
   const files = buildKilledRunFiles(report, 3);
@@ -49,6 +59,14 @@ describe('a sixth report', () => {
     return app;
   }
 
+  it('can be run, and then asks to delete one or upgrade', async () => {
+    const app = await renderApp({ reports: buildNumberedReports(5) });
+
+    await runVibrationTest(app);
+
+    expect(await waitForText(LIMIT_TITLE)).toBeOnTheScreen();
+  });
+
   it('is offered again after each restart', async () => {
     const { restartApp } = await renderAtLimit();
 
@@ -78,6 +96,16 @@ describe('a sixth report', () => {
     await restartApp();
     await openTab(user, 'Reports');
     expect(getCardTitles()).toEqual(['New', 'Report 5', 'Report 4', 'Report 3', 'Report 1']);
+  });
+
+  it('replaces nothing after a double tap on a saved report', async () => {
+    const { user } = await openWaitingReport();
+    await pressButton(user, 'Delete a report');
+    await pressButton(user, /^Report 2\./);
+
+    await user.press(screen.getByRole('button', { name: 'Delete and save' }));
+
+    expect(screen.getByText('Delete this report?')).toBeOnTheScreen();
   });
 
   it('is saved by an upgrade', async () => {
