@@ -37,10 +37,12 @@ export function createFakeCamera(phone: FakePhone): CameraService {
 
     useEffect(() => holdResource(phone, 'camera'), []);
 
+    // Only Android reports readiness again after a switch.
+    const sessionKey = phone.get().platform === 'android' ? facing : null;
     useEffect(() => {
       const timer = setTimeout(() => finishStartup(), STARTUP_DURATION_MS);
       return () => clearTimeout(timer);
-    }, []);
+    }, [sessionKey]);
 
     useEffect(() => {
       if (!isTorchOn) return;

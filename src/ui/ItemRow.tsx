@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SplitRow } from './SplitRow';
 import { Touchable } from './Touchable';
+
+// Below this width the trailing element moves to its own line.
+const MIN_LABELS_WIDTH = 96;
+// Keeps a long word on one line on a narrow phone.
+const MAX_TITLE_SCALE = 1.6;
 
 type Props = {
   title: string;
@@ -17,12 +22,15 @@ type Props = {
 };
 
 export function ItemRow({ title, subtitle, leading, trailing, onPress }: Props) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <SplitRow style={styles.content}>
-        <View style={styles.labels}>
-          <AppText variant="strong">{title}</AppText>
+        <View style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}>
+          <AppText variant="strong" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            {title}
+          </AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" tone="neutral">
               {subtitle}
@@ -42,11 +50,8 @@ export function ItemRow({ title, subtitle, leading, trailing, onPress }: Props) 
   );
 }
 
-// Below this width the trailing element moves to its own line.
-const MIN_LABELS_WIDTH = 96;
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1 },
-  labels: { flexGrow: 1, flexBasis: MIN_LABELS_WIDTH },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { GlyphButton } from './GlyphButton';
 type Props = {
   title: string;
   onClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
   footer?: ReactNode;
   /** Pass false when `children` is a list that scrolls by itself. */
@@ -20,7 +21,7 @@ type Props = {
  * A bottom sheet, open while mounted. iOS cannot present a second modal, the share sheet
  * included, while one is opening or closing: change the content of one Sheet instead.
  */
-export function Sheet({ title, onClose, children, footer, isScrollable = true }: Props) {
+export function Sheet({ title, onClose, onShow, children, footer, isScrollable = true }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -30,6 +31,7 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
@@ -39,7 +41,8 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
           style={[styles.dismissArea, { minHeight: insets.top + spacing.sm }]}
         />
         <View
-          aria-modal
+          collapsable={false}
+          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}
         >

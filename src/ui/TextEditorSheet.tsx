@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
+import { useFocusOnShow } from './useFocusOnShow';
 
 type Props = {
   title: string;
@@ -27,10 +28,16 @@ export function TextEditorSheet({
   onChange,
   onClose,
 }: Props) {
+  const { inputRef, handleShow } = useFocusOnShow();
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet
+      title={title}
+      onShow={handleShow}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       <TextField
-        autoFocus
+        ref={inputRef}
         label={title}
         placeholder={placeholder}
         value={value}

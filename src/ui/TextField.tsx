@@ -1,9 +1,10 @@
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { radius, sizes, spacing, typography } from '../theme/tokens';
 import { createStyleHook, usePalette } from '../theme/usePalette';
 
-type Props = TextInputProps & { label: string };
+type Props = TextInputProps & { label: string; ref?: Ref<TextInput> };
 
 export function TextField({ label, style, ...props }: Props) {
   const styles = useStyles();

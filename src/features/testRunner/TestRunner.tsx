@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import type { Run } from '../../domain/run';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { endRun } from '../../store/run/runThunks';
-import { usePalette } from '../../theme/usePalette';
 import { Page } from '../../ui/Page';
+import { Spinner } from '../../ui/Spinner';
 import { TestStep } from './TestStep';
 
 type Props = {
@@ -17,7 +16,6 @@ type Props = {
 
 export function TestRunner({ run, onEnded }: Props) {
   const { display } = useServices();
-  const palette = usePalette();
   const dispatch = useAppDispatch();
   const [testIndex, setTestIndex] = useState(0);
   const testId = run.plannedTestIds[testIndex];
@@ -32,11 +30,7 @@ export function TestRunner({ run, onEnded }: Props) {
 
   if (isEnding) {
     return (
-      <Page isCentered>
-        {run.results.length > 0 && (
-          <ActivityIndicator aria-label="Saving the report" color={palette.textMuted} />
-        )}
-      </Page>
+      <Page isCentered>{run.results.length > 0 && <Spinner label="Saving the report" />}</Page>
     );
   }
   return (

@@ -47,7 +47,7 @@ export function TestStep({ run, testId, onAdvance, onExit }: Props) {
   usePreventRemove(true, handleBack);
 
   return (
-    <View style={styles.screen} onAccessibilityEscape={handleBack}>
+    <View collapsable={false} style={styles.screen} onAccessibilityEscape={handleBack}>
       {!isHeaderHidden && (
         <RunnerHeader
           run={run}

@@ -21,8 +21,10 @@ type Props = {
 export function Viewfinder({ facing, isShowing, onShowing, onError }: Props) {
   const styles = useStyles();
   const palette = usePalette();
-  const { camera } = useServices();
-  const { isReady, handleReady } = useCameraStartup(onError);
+  const { camera, system } = useServices();
+  // Android opens each camera separately, and reports it only if that succeeds.
+  const sessionKey = system.platform === 'android' ? facing : undefined;
+  const { isReady, handleReady } = useCameraStartup(onError, sessionKey);
   useTimeout(onShowing, isReady && !isShowing ? SWITCH_DURATION_MS : null);
 
   return (

@@ -10,7 +10,7 @@ export const cameraTest: HardwareTest = {
   },
   requirement: {
     isMet: async ({ camera }) => (await camera.getCapabilities()).hasBackCamera,
-    missingMessage: 'This device is missing a front or back camera.',
+    missingMessage: 'A camera was not found. It may be absent, restricted or faulty.',
   },
   getPartialVerdict: ({ evidence }) =>
     evidence?.cameraStatuses ? getCameraVerdict(evidence.cameraStatuses) : null,

@@ -14,10 +14,10 @@ export const flashlightTest: HardwareTest = {
   }),
   requirement: {
     isMet: async ({ camera }) => (await camera.getCapabilities()).hasTorch,
-    missingMessage: 'This device has no flashlight.',
+    missingMessage: 'No flashlight was found on this device.',
   },
   describeFailure: () => 'You did not see the light flash.',
   failureHint:
-    'Phones switch the light off when they are hot or the battery is very low. Let it cool or charge, and try again.',
+    'The light stays off during a video call, and when the phone is hot or almost flat. Rule those out and try again.',
   errorHint: 'Another app may be using the camera.',
 };

@@ -4,9 +4,13 @@ import { useTimeout } from './useTimeout';
 
 const STARTUP_TIMEOUT_MS = 8000;
 
-/** Tracks a camera preview's start. Both systems can fail to start one without reporting it. */
-export function useCameraStartup(onError: () => void) {
-  const [isReady, setIsReady] = useState(false);
+/**
+ * Tracks a camera preview's start. Both systems can fail to start one without reporting it.
+ * A new `sessionKey` waits for readiness again.
+ */
+export function useCameraStartup(onError: () => void, sessionKey = 'initial') {
+  const [readySessionKey, setReadySessionKey] = useState<string>();
+  const isReady = readySessionKey === sessionKey;
   useTimeout(onError, isReady ? null : STARTUP_TIMEOUT_MS);
-  return { isReady, handleReady: () => setIsReady(true) };
+  return { isReady, handleReady: () => setReadySessionKey(sessionKey) };
 }

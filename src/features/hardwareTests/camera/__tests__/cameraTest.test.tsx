@@ -54,3 +54,13 @@ it.each(['throwing', 'hanging'] as const)(
     expect(screen.getByRole('button', { name: 'Pass' })).toBeDisabled();
   },
 );
+
+it('cannot pass an Android front camera that never opens', async () => {
+  const { user, phone } = await startCameraTest({ platform: 'android' });
+  await pressButton(user, 'Pass');
+  phone.update({ hardwareBehavior: 'hanging' });
+
+  await waitForText('It did not start');
+
+  expect(screen.getByRole('button', { name: 'Pass' })).toBeDisabled();
+});

@@ -24,7 +24,7 @@ it('asks for no permission on a phone without a torch', async () => {
   const { user, phone } = await renderApp({ hasTorch: false });
   await startHardwareTest(user, 'Flashlight');
 
-  await waitForText('This device has no flashlight.');
+  await waitForText('No flashlight was found on this device.');
 
   expect(phone.get().requestedPermissions).toEqual([]);
 });
