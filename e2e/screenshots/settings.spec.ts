@@ -55,6 +55,14 @@ test('delete-all confirmation', async ({ page }) => {
   await captureState(page, 'settings-delete-all');
 });
 
+test('version', async ({ page }) => {
+  await openSettings(page, 'pro');
+  // Scrolling in a short window leaves every taller variant at the end of the page too.
+  await page.setViewportSize({ width: 320, height: 400 });
+  await page.getByText(/^Version/).scrollIntoViewIfNeeded();
+  await captureState(page, 'settings-version');
+});
+
 for (const title of ['About', 'Terms', 'Privacy']) {
   test(title, async ({ page }) => {
     await openSettings(page, 'fresh-install');

@@ -5,21 +5,13 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { PRO_BENEFITS } from './paywallWording';
 
-type Props = { reasonText: string };
-
-export function OfferSummary({ reasonText }: Props) {
+export function BenefitList() {
   return (
-    <View style={styles.summary}>
-      <AppText role="heading" variant="title">
-        Check everything with Pro
-      </AppText>
-      <AppText tone="neutral" style={styles.reason}>
-        {reasonText}
-      </AppText>
+    <View style={styles.list}>
       {PRO_BENEFITS.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
           <Icon name="checkmark-circle" tone="success" />
-          <AppText style={styles.benefitText}>{benefit}</AppText>
+          <AppText style={styles.text}>{benefit}</AppText>
         </View>
       ))}
     </View>
@@ -27,8 +19,7 @@ export function OfferSummary({ reasonText }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-  reason: { marginBottom: spacing.sm },
+  list: { gap: spacing.sm, padding: spacing.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  benefitText: { flex: 1 },
+  text: { flex: 1 },
 });
