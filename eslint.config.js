@@ -31,8 +31,8 @@ const IMPORT_ZONES = [
   { target: ['./index.ts', './App.tsx', './src', './modules'], from: ['./dev', './test-support'] },
 ];
 
-// Metro does not tree-shake, so these entry points would bundle every icon set and font weight.
-const BARREL_PACKAGES = ['@expo/vector-icons', '@expo-google-fonts/inter'];
+// Metro does not tree-shake, so this entry point would bundle every icon set.
+const BARREL_PACKAGES = ['@expo/vector-icons'];
 const DEVICE_PACKAGES = {
   regex: '^(expo-(?!font$|splash-screen$|status-bar$)|@react-native-community/netinfo)',
   message: 'Only src/adapters may import a device library.',

@@ -43,7 +43,9 @@ export function touchCells(cellIndexes: number[]) {
     pageX: ((cellIndex % GRID_COLUMN_COUNT) + 0.5) * CELL_SIZE,
     pageY: (Math.floor(cellIndex / GRID_COLUMN_COUNT) + 0.5) * CELL_SIZE,
   }));
-  act(() => fireEvent(grid, 'responderMove', { nativeEvent: { touches } }));
+  act(() =>
+    fireEvent(grid, 'responderMove', { nativeEvent: { touches, changedTouches: touches } }),
+  );
 }
 
 export async function waitForSpokenDigits({ phone }: RunnerDriver) {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { App } from '../../App';
 import type { Simulation } from '../prepareScenario';
+import { installFontScaleControl } from './installFontScaleControl';
 import { launchSimulation } from './launchSimulation';
 
 export const SIMULATION_READY_MESSAGE = 'simulation-ready';
@@ -9,6 +10,7 @@ export const SIMULATION_READY_MESSAGE = 'simulation-ready';
 export function SimulatedApp() {
   const [simulation, setSimulation] = useState<Simulation | null>(null);
   useEffect(() => {
+    installFontScaleControl();
     void launchSimulation().then((launchedSimulation) => {
       setSimulation(launchedSimulation);
       window.parent.postMessage(SIMULATION_READY_MESSAGE, window.location.origin);

@@ -49,7 +49,7 @@ const TINT_ALPHA_HEX = '24'; // 14%
 const BORDER_ALPHA_HEX = '61'; // 38%
 
 function createTone(text: string, fill = text): ToneColors {
-  return { text, fill, tint: text + TINT_ALPHA_HEX, border: text + BORDER_ALPHA_HEX };
+  return { text, fill, tint: fill + TINT_ALPHA_HEX, border: fill + BORDER_ALPHA_HEX };
 }
 
 export const darkPalette: Palette = {

@@ -36,6 +36,7 @@ export function Sheet({ title, onClose, onShow, children, footer, isScrollable =
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           accessible={false}
+          tabIndex={-1}
           importantForAccessibility="no"
           onPress={onClose}
           style={[styles.dismissArea, { minHeight: insets.top + spacing.sm }]}

@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const SHORT_WINDOW_HEIGHT = 700;
-const SHORT_WINDOW_SCALE = 0.6;
+const MIN_FULL_SIZE_HEIGHT = 700;
+const COMPACT_SCALE = 0.55;
 
-/** Illustrations shrink on short screens, so that the text and buttons stay in view. */
+/** Illustrations shrink on a short screen or under large text, to keep the text in view. */
 export function useIllustrationScale(): number {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_SCALE : 1;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_FULL_SIZE_HEIGHT ? COMPACT_SCALE : 1;
 }

@@ -17,7 +17,7 @@ export function QuotaCard({ runsLeft, onUpgrade }: Props) {
   return (
     <Card style={styles.card}>
       <SplitRow style={styles.heading}>
-        <AppText variant="strong">
+        <AppText variant="strong" style={styles.title}>
           {runsLeft} of {FREE_RUNS_PER_DAY} runs left today
         </AppText>
         <TextButton label="Go Pro" onPress={onUpgrade} />
@@ -35,5 +35,6 @@ export function QuotaCard({ runsLeft, onUpgrade }: Props) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },
   heading: { marginRight: -spacing.sm },
+  title: { paddingVertical: spacing.sm },
   caption: { marginTop: spacing.sm },
 });

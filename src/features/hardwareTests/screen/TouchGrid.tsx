@@ -23,7 +23,8 @@ export function TouchGrid({ progress, onVerdict, onPause }: Props) {
   function handleTouches({ nativeEvent }: GestureResponderEvent) {
     const size = sizeRef.current;
     if (!size) return;
-    for (const { pageX, pageY } of nativeEvent.touches) {
+    // `touches` holds every finger that is down, and `changedTouches` also one that just lifted.
+    for (const { pageX, pageY } of [...nativeEvent.touches, ...nativeEvent.changedTouches]) {
       if (!grid.touchCell(getCellIndexAt(pageX, pageY, size))) continue;
       const untouchedCellIndexes = grid.getUntouchedCellIndexes();
       progress.setMeasurements(getGridMeasurements(untouchedCellIndexes));
@@ -49,6 +50,7 @@ export function TouchGrid({ progress, onVerdict, onPause }: Props) {
         onResponderTerminationRequest={() => false}
         onResponderStart={handleTouches}
         onResponderMove={handleTouches}
+        onResponderEnd={handleTouches}
       >
         {CELL_INDEXES.map((cellIndex) => (
           <GridCell key={cellIndex} grid={grid} cellIndex={cellIndex} />
