@@ -1,3 +1,4 @@
+import type { Checklist } from '../src/domain/checklist';
 import type { PhonePlatform } from '../src/domain/deviceSnapshot';
 import type { Report } from '../src/domain/report';
 import { createPendingReport } from '../src/domain/run';
@@ -58,6 +59,27 @@ export function buildReport(options: ReportOptions = {}): Report {
   return { ...report, ...fields };
 }
 
+const MEASURED = { source: 'measured', status: 'fine' } as const;
+const FINE = { source: 'tester', status: 'fine' } as const;
+const PROBLEM = { source: 'tester', status: 'problem' } as const;
+
+/** Has every kind of answer, and only items that both platforms offer. */
+export const SAMPLE_CHECKLIST: Checklist = {
+  batteryCapacityPercent: 87,
+  answers: {
+    charging: MEASURED,
+    multiTouch: MEASURED,
+    volumeButtons: FINE,
+    batteryCapacity: FINE,
+    carrierLock: PROBLEM,
+    deviceManagement: FINE,
+    biometrics: FINE,
+    sideButtons: FINE,
+    bodyDamage: PROBLEM,
+    imei: FINE,
+  },
+};
+
 /** Five reports of one phone's life, oldest first. */
 export function buildSampleHistory(platform: PhonePlatform): Report[] {
   const afterDrop = buildReport({
@@ -92,4 +114,16 @@ export function buildSampleHistory(platform: PhonePlatform): Report[] {
       },
     }),
   ];
+}
+
+/** The re-run passes Screen and fails Camera again. */
+export function buildParentAndRerun() {
+  const parent = buildReport({ ageDays: 2, results: { screen: 'failed', camera: 'failed' } });
+  const rerun = buildReport({
+    kind: 'rerun',
+    parentReportId: parent.id,
+    plannedTestIds: ['screen', 'camera'],
+    results: { camera: 'failed' },
+  });
+  return { parent, rerun };
 }

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { expect, test, type Page } from '@playwright/test';
 
 import { buildLongReport, buildTypicalReport } from '../../dev/sampleDetailReports';
+import { buildParentAndRerun, SAMPLE_CHECKLIST } from '../../dev/sampleReports';
 import type { Report } from '../../src/domain/report';
 import { tapButton } from '../support/app';
 import { openReportDetail } from '../support/reportDetail';
@@ -13,8 +14,8 @@ const IOS_MARGIN = { top: '0.5in', right: '0.5in', bottom: '0.5in', left: '0.5in
 // WebKit prints a CSS pixel as 0.8 pt, and Chromium as 0.75 pt.
 const IOS_SCALE = 0.8 / 0.75;
 
-async function sharePdf(page: Page, report: Report): Promise<string> {
-  await openReportDetail(page, report, { platform: report.snapshot.platform });
+async function sharePdf(page: Page, report: Report, reports: Report[]): Promise<string> {
+  await openReportDetail(page, report, { platform: report.snapshot.platform, reports });
   await tapButton(page, 'Share PDF');
   const html = await page.waitForFunction(
     () => window.simulation?.services.exporter.sharedContents[0]?.body,
@@ -23,8 +24,12 @@ async function sharePdf(page: Page, report: Report): Promise<string> {
 }
 
 /** Shares `report` from the app, prints it on each paper, and returns the text of the pages. */
-async function printReport(page: Page, report: Report): Promise<string[][]> {
-  const html = await sharePdf(page, report);
+async function printReport(
+  page: Page,
+  report: Report,
+  earlierReports: Report[] = [],
+): Promise<string[][]> {
+  const html = await sharePdf(page, report, earlierReports);
   const printPage = await page.context().newPage();
   await printPage.setContent(html);
   const options = report.snapshot.platform === 'ios' && { margin: IOS_MARGIN, scale: IOS_SCALE };
@@ -96,5 +101,23 @@ test('a long report breaks between rows and prints markup as text', async ({ pag
     const wholeRowPattern = /\w+ Failed .*?<\/td><script>alert\("x"\)<\/script>.*?Screen: Passed/g;
     const wholeRows = pageTexts.flatMap((pageText) => pageText.match(wholeRowPattern) ?? []);
     expect(wholeRows).toHaveLength(8);
+  }
+});
+
+test('a report with a checklist prints on two pages, with its problems on the first', async ({
+  page,
+}) => {
+  const report = { ...buildTypicalReport('ios'), checklist: SAMPLE_CHECKLIST };
+  for (const pageTexts of await printReport(page, report)) {
+    expect(pageTexts).toHaveLength(2);
+    expect(pageTexts[0]).toContain('Issues found 2 checklist problems');
+    expect(pageTexts[1]).toContain('Body and liquid damage Problem Entered by tester');
+  }
+});
+
+test('a re-run prints what changed since its parent', async ({ page }) => {
+  const { parent, rerun } = buildParentAndRerun();
+  for (const pageTexts of await printReport(page, rerun, [parent])) {
+    expect(pageTexts[0]).toContain('Screen Now passing 107 squares then, 112 now');
   }
 });

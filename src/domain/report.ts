@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { formatDate } from '../utils/dates';
+import { checklistSchema } from './checklist';
 import { connectivityStateSchema } from './connectivityState';
 import { deviceSnapshotSchema } from './deviceSnapshot';
 import { countSchema, timestampSchema, uuidSchema } from './schemaPrimitives';
@@ -29,6 +30,8 @@ export const reportSchema = v.object({
   failed: countSchema,
   skipped: countSchema,
   overall: v.picklist(['ok', 'issues', 'incomplete']),
+  /** Never affects the counts or `overall`. */
+  checklist: v.optional(checklistSchema),
 });
 
 export type Report = v.InferOutput<typeof reportSchema>;

@@ -1,3 +1,4 @@
+import { countAnswers } from './checklist';
 import { getStatusByTestId, reportSchema, type Report, type StatusByTestId } from './report';
 import { testStatusSchema } from './testResult';
 
@@ -14,7 +15,11 @@ export type ReportSummary = Pick<
   | 'failed'
   | 'skipped'
   | 'overall'
-> & { statusByTestId: StatusByTestId };
+> & {
+  statusByTestId: StatusByTestId;
+  /** Absent when the report has no checklist. */
+  checklistProblemCount?: number;
+};
 
 export function summarizeReport(report: Report): ReportSummary {
   return {
@@ -29,6 +34,7 @@ export function summarizeReport(report: Report): ReportSummary {
     skipped: report.skipped,
     overall: report.overall,
     statusByTestId: getStatusByTestId(report.results),
+    checklistProblemCount: report.checklist && countAnswers(report.checklist, 'problem'),
   };
 }
 
@@ -55,6 +61,8 @@ export function isReportSummary(input: unknown): input is ReportSummary {
     typeof input.failed === 'number' &&
     typeof input.skipped === 'number' &&
     OVERALLS.has(input.overall) &&
+    (input.checklistProblemCount === undefined ||
+      typeof input.checklistProblemCount === 'number') &&
     isRecord(input.statusByTestId) &&
     Object.values(input.statusByTestId).every((status) => STATUSES.has(status))
   );

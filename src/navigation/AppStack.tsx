@@ -1,10 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { TEST_DEFINITIONS } from '../domain/testDefinitions';
+import { ChecklistItemScreen } from '../screens/ChecklistItemScreen';
+import { ChecklistScreen } from '../screens/ChecklistScreen';
+import { CompareScreen } from '../screens/CompareScreen';
 import { ConnectivityScreen } from '../screens/ConnectivityScreen';
 import { InformationScreen } from '../screens/InformationScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReportDetailScreen } from '../screens/ReportDetailScreen';
 import { SensorsScreen } from '../screens/SensorsScreen';
+import { TestHistoryScreen } from '../screens/TestHistoryScreen';
 import { TestRunnerScreen } from '../screens/TestRunnerScreen';
 import { AppTabs } from './AppTabs';
 import type { StackRoutes } from './types';
@@ -37,6 +42,29 @@ export function AppStack() {
         name="ReportDetail"
         component={ReportDetailScreen}
         options={{ title: 'Report' }}
+      />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen
+        name="TestHistory"
+        component={TestHistoryScreen}
+        options={({ route }) => ({
+          title: `${TEST_DEFINITIONS[route.params.testId].title} history`,
+        })}
+      />
+      <Stack.Screen
+        name="Checklist"
+        component={ChecklistScreen}
+        options={{ title: 'Used-phone checklist' }}
+      />
+      <Stack.Screen
+        name="ChecklistItem"
+        component={ChecklistItemScreen}
+        options={({ route }) => ({
+          title: 'Checklist',
+          // A back swipe would take the fingers from the multi-touch pad.
+          fullScreenGestureEnabled: false,
+          gestureEnabled: route.params.itemId !== 'multiTouch',
+        })}
       />
       <Stack.Screen name="Information" component={InformationScreen} />
       <Stack.Group screenOptions={FOCUSED_SCREEN_OPTIONS}>

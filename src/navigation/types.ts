@@ -4,8 +4,10 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { ChecklistItemId } from '../domain/checklist';
 import type { RunRequest } from '../domain/run';
 import type { RunRestriction } from '../domain/runAccess';
+import type { TestId } from '../domain/testDefinitions';
 
 export type PaywallReason = RunRestriction | 'report_limit' | 'upgrade';
 
@@ -20,6 +22,10 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TestRunner: undefined;
   ReportDetail: { reportId: string };
+  Compare: { reportId: string };
+  TestHistory: { testId: TestId };
+  Checklist: { reportId: string };
+  ChecklistItem: { reportId: string; itemId: ChecklistItemId };
   Sensors: undefined;
   Connectivity: undefined;
   /** `runRequest` is the run that starts after a purchase. */

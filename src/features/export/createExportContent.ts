@@ -10,10 +10,11 @@ export function createExportContent(
   report: Report,
   format: ExportFormat,
   platform: PhonePlatform,
+  parent: Report | null = null,
 ): ExportContent {
   // Never built from the title, which may hold path separators.
   const baseName = `Onceover-report-${formatIsoDate(report)}-${formatTime(report).replace(':', '')}`;
   return format === 'pdf'
-    ? { format, fileName: `${baseName}.pdf`, body: renderReportHtml(report, platform) }
-    : { format, fileName: `${baseName}.txt`, body: renderReportText(report) };
+    ? { format, fileName: `${baseName}.pdf`, body: renderReportHtml(report, platform, parent) }
+    : { format, fileName: `${baseName}.txt`, body: renderReportText(report, parent) };
 }

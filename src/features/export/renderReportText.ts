@@ -1,4 +1,5 @@
 import type { Report } from '../../domain/report';
+import { summarizeReport } from '../../domain/reportSummary';
 import {
   DISCLAIMER,
   formatCounts,
@@ -6,13 +7,14 @@ import {
   formatScope,
   formatZonedDateTime,
 } from '../results/reportWording';
-import { OVERALL_PILLS } from '../results/resultAppearance';
+import { formatOverall } from '../results/resultAppearance';
 import {
   describeResults,
   formatMethodAndDuration,
   type ResultDescription,
 } from '../results/resultWording';
 import { describeSnapshot } from '../results/snapshotWording';
+import { getChangesTable, getChecklistTable, type StatusTable } from './statusTables';
 import { splitIntoSafeLines } from './userText';
 
 const INDENT = '  ';
@@ -28,7 +30,7 @@ function renderSummary(report: Report): string[] {
     ...quoteUserText(report.title),
     formatZonedDateTime(report),
     formatScope(report),
-    `Overall: ${OVERALL_PILLS[report.overall].label}`,
+    `Overall: ${formatOverall(summarizeReport(report))}`,
     formatCounts(report),
   ];
 }
@@ -54,6 +56,15 @@ function renderNote({ note }: Report): string[] {
   return lines.length > 0 ? ['NOTE', ...lines] : [];
 }
 
+function renderStatusTable(table: StatusTable | null): string[] {
+  if (!table) return [];
+  const rows = table.rows.flatMap(({ title, pill, detail }) => [
+    `${title}: ${pill.label}`,
+    ...(detail ? [INDENT + detail] : []),
+  ]);
+  return [table.heading.toUpperCase(), table.caption, ...rows];
+}
+
 function renderFooter(report: Report): string[] {
   return [
     'Lines that start with > are the tester’s own words.',
@@ -62,12 +73,14 @@ function renderFooter(report: Report): string[] {
   ];
 }
 
-export function renderReportText(report: Report): string {
+export function renderReportText(report: Report, parent: Report | null): string {
   const sections = [
     renderSummary(report),
     renderSnapshot(report),
+    renderStatusTable(getChangesTable(report, parent)),
     ['RESULTS', ...describeResults(report).flatMap(renderResult)],
     renderNote(report),
+    renderStatusTable(getChecklistTable(report)),
     renderFooter(report),
   ];
   return sections

@@ -5,6 +5,9 @@ import type { Report } from '../../domain/report';
 import type { ExportFormat } from '../../domain/settings';
 import type { ExportFile } from '../../services/exportService';
 import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { readReport } from '../../store/reports/loadThunks';
+import { selectSummary } from '../../store/reports/reportSelectors';
 import { createExportContent } from './createExportContent';
 import { deleteOldExports } from './deleteOldExports';
 
@@ -20,13 +23,16 @@ export function useShareReport(report: Report) {
   const services = useServices();
   const { exporter, system } = services;
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const parentId = useAppSelector((state) => selectSummary(state, report.parentReportId)?.id);
   const [shareState, setShareState] = useState<ShareState>({ status: 'idle' });
   // The second tap of a double tap can arrive before the render that disables the button.
   const isInProgressRef = useRef(false);
 
   async function createFile(format: ExportFormat): Promise<ExportFile> {
     await deleteOldExports(services);
-    return exporter.createFile(createExportContent(report, format, system.platform));
+    const parent = parentId ? await dispatch(readReport(parentId)) : null;
+    return exporter.createFile(createExportContent(report, format, system.platform, parent));
   }
 
   async function presentFile(file: ExportFile): Promise<ShareState> {

@@ -1,6 +1,6 @@
 import { TextEditorSheet } from '../../ui/TextEditorSheet';
+import { useFieldDraft } from '../reports/useFieldDraft';
 import type { EditableField } from './editableFields';
-import { useFieldDraft } from './useFieldDraft';
 
 type Props = { reportId: string; field: EditableField; onClose: () => void };
 

@@ -1,27 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { Report } from '../../domain/report';
 import type { ReportSummary } from '../../domain/reportSummary';
-import type { StackNavigation } from '../../navigation/types';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useAppSelector } from '../../store/hooks';
-import { selectRerunSummaries, selectSummaries } from '../../store/reports/reportSelectors';
+import { selectRerunSummaries, selectSummary } from '../../store/reports/reportSelectors';
 import { ItemRow } from '../../ui/ItemRow';
-import { Pill } from '../../ui/Pill';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { OverallPills } from '../results/OverallPills';
 import { formatDateTime } from '../results/reportWording';
-import { OVERALL_PILLS } from '../results/resultAppearance';
 
 type GroupProps = { label: string; summaries: ReportSummary[] };
 
 function LinkGroup({ label, summaries }: GroupProps) {
-  const navigation = useNavigation<StackNavigation>();
+  const openScreen = useOpenScreen();
   if (summaries.length === 0) return null;
-
-  function openReport(reportId: string) {
-    // The second tap of a double tap arrives after the screen has lost focus.
-    if (navigation.isFocused()) navigation.push('ReportDetail', { reportId });
-  }
 
   return (
     <>
@@ -32,8 +24,8 @@ function LinkGroup({ label, summaries }: GroupProps) {
             key={summary.id}
             title={summary.title}
             subtitle={formatDateTime(summary)}
-            trailing={<Pill {...OVERALL_PILLS[summary.overall]} />}
-            onPress={() => openReport(summary.id)}
+            trailing={<OverallPills summary={summary} />}
+            onPress={() => openScreen('ReportDetail', { reportId: summary.id })}
           />
         ))}
       </RowGroup>
@@ -45,9 +37,7 @@ type Props = { report: Report };
 
 /** Links to the report's parent and to its re-runs, as far as they still exist. */
 export function RelatedReportsSection({ report }: Props) {
-  const parent = useAppSelector((state) =>
-    selectSummaries(state)?.find(({ id }) => id === report.parentReportId),
-  );
+  const parent = useAppSelector((state) => selectSummary(state, report.parentReportId));
   const reruns = useAppSelector((state) => selectRerunSummaries(state, report.id));
   return (
     <>

@@ -2,17 +2,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Report } from '../../domain/report';
-import { createRerunRequest } from '../../domain/run';
 import { useAppSelector } from '../../store/hooks';
 import { selectSaveProblem } from '../../store/reports/reportSelectors';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
+import { ChecklistLink, ChecklistSection } from '../checklist/ChecklistSection';
 import { ShareBar } from '../export/ShareBar';
 import { isShareInProgress, useShareReport } from '../export/useShareReport';
 import { SaveProblemNotice } from '../reports/SaveProblemNotice';
 import { DISCLAIMER } from '../results/reportWording';
-import { useStartRun } from '../testRunner/useStartRun';
 import {
   createNoteField,
   createResultNoteField,
@@ -22,6 +20,7 @@ import {
 import { FieldEditor } from './FieldEditor';
 import { NoteSection } from './NoteSection';
 import { RelatedReportsSection } from './RelatedReportsSection';
+import { ReportActions } from './ReportActions';
 import { ResultsSection } from './ResultsSection';
 import { SnapshotSection } from './SnapshotSection';
 import { SummaryCard } from './SummaryCard';
@@ -30,7 +29,6 @@ import { useDeleteButton } from './useDeleteButton';
 type Props = { report: Report };
 
 export function ReportView({ report }: Props) {
-  const startRun = useStartRun();
   const { shareState, shareReport } = useShareReport(report);
   const [editedField, setEditedField] = useState<EditableField | null>(null);
   const hasWriteFailed = useAppSelector(
@@ -47,20 +45,15 @@ export function ReportView({ report }: Props) {
       >
         <SaveProblemNotice reportId={report.id} />
         <SummaryCard report={report} onEditTitle={() => setEditedField(createTitleField(report))}>
-          {report.failed > 0 && (
-            <Button
-              variant="secondary"
-              icon="refresh"
-              label="Re-run failed tests"
-              onPress={() => startRun(createRerunRequest(report))}
-            />
-          )}
+          <ReportActions report={report} />
         </SummaryCard>
+        <ChecklistLink report={report} />
         <RelatedReportsSection report={report} />
         <ResultsSection
           report={report}
           onEditNote={(testId) => setEditedField(createResultNoteField(report, testId))}
         />
+        <ChecklistSection report={report} />
         <NoteSection note={report.note} onEdit={() => setEditedField(createNoteField(report))} />
         <SnapshotSection report={report} />
         <AppText variant="caption" tone="neutral" isCentered>

@@ -12,18 +12,25 @@ import { TEST_ICONS } from '../results/resultAppearance';
 import { formatMethodAndDuration, type ResultDescription } from '../results/resultWording';
 import { ResultEvidence } from './ResultEvidence';
 
-type Props = { description: ResultDescription; onEditNote: () => void };
+type Props = { description: ResultDescription; onOpenHistory: () => void; onEditNote: () => void };
 
-export function ResultRow({ description, onEditNote }: Props) {
+export function ResultRow({ description, onOpenHistory, onEditNote }: Props) {
   const styles = useStyles();
   const { testId, title, pill, note } = description;
   return (
     <View>
-      <View accessible style={styles.row}>
+      <Touchable
+        accessibilityHint="Opens this test’s history"
+        onPress={onOpenHistory}
+        style={styles.row}
+      >
         <IconTile icon={TEST_ICONS[testId]} tone={pill.tone} />
         <View style={styles.content}>
           <SplitRow>
-            <AppText variant="strong">{title}</AppText>
+            <View style={styles.title}>
+              <AppText variant="strong">{title}</AppText>
+              <Icon name="chevron-forward" size={16} />
+            </View>
             <Pill {...pill} />
           </SplitRow>
           <View style={styles.details}>
@@ -38,7 +45,7 @@ export function ResultRow({ description, onEditNote }: Props) {
             )}
           </View>
         </View>
-      </View>
+      </Touchable>
       {/* A sibling of the row, since screen readers cannot reach a button inside a group. */}
       {note !== null && (
         <Touchable
@@ -59,6 +66,7 @@ const NOTE_GLYPH_SPACE = 28;
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+    title: { flexDirection: 'row', alignItems: 'center', gap: 2 },
     content: { flex: 1 },
     details: {
       minHeight: NOTE_GLYPH_SPACE,

@@ -1,5 +1,6 @@
 import type { Report } from '../../domain/report';
 import type { TestId } from '../../domain/testDefinitions';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { describeResults } from '../results/resultWording';
@@ -8,6 +9,7 @@ import { ResultRow } from './ResultRow';
 type Props = { report: Report; onEditNote: (testId: TestId) => void };
 
 export function ResultsSection({ report, onEditNote }: Props) {
+  const openScreen = useOpenScreen();
   return (
     <>
       <SectionLabel>Results</SectionLabel>
@@ -16,6 +18,7 @@ export function ResultsSection({ report, onEditNote }: Props) {
           <ResultRow
             key={description.testId}
             description={description}
+            onOpenHistory={() => openScreen('TestHistory', { testId: description.testId })}
             onEditNote={() => onEditNote(description.testId)}
           />
         ))}

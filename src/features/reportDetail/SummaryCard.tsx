@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Report } from '../../domain/report';
+import { summarizeReport } from '../../domain/reportSummary';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Pill } from '../../ui/Pill';
-import { SplitRow } from '../../ui/SplitRow';
 import { Touchable } from '../../ui/Touchable';
+import { OverallPills } from '../results/OverallPills';
 import { formatCounts, formatDateTime, formatScope } from '../results/reportWording';
-import { OVERALL_PILLS } from '../results/resultAppearance';
+import { formatOverall } from '../results/resultAppearance';
 import { ResultRing } from '../results/ResultRing';
 
 const RING_SIZE = 96;
@@ -23,21 +23,21 @@ type Props = {
 };
 
 export function SummaryCard({ report, onEditTitle, children }: Props) {
-  const pill = OVERALL_PILLS[report.overall];
+  const summary = summarizeReport(report);
   return (
     <Card>
       <View style={styles.summary}>
         <ResultRing report={report} size={RING_SIZE} />
         <View style={styles.text}>
           <Touchable
-            aria-label={`${pill.label}. ${report.title}, edit title`}
+            aria-label={`${formatOverall(summary)}. ${report.title}, edit title`}
             onPress={onEditTitle}
             style={styles.titleButton}
           >
-            <SplitRow style={styles.pillRow}>
-              <Pill {...pill} />
+            <View style={styles.pillRow}>
+              <OverallPills summary={summary} />
               <Icon name="create-outline" size={18} />
-            </SplitRow>
+            </View>
             <AppText variant="heading">{report.title}</AppText>
           </Touchable>
           {[formatDateTime(report), formatScope(report), formatCounts(report)].map((line) => (
@@ -56,5 +56,10 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1 },
   titleButton: { gap: spacing.xs, marginBottom: spacing.xs },
-  pillRow: { paddingRight: spacing.xs },
+  pillRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingRight: spacing.xs,
+  },
 });

@@ -6,16 +6,14 @@ import {
 } from '../../domain/report';
 import { TEST_DEFINITIONS, type TestId } from '../../domain/testDefinitions';
 import { MAX_RESULT_NOTE_LENGTH } from '../../domain/testResult';
+import type { DraftField } from '../reports/useFieldDraft';
 
 /** One text of a report that the user can change. */
-export type EditableField = {
+export type EditableField = DraftField & {
   label: string;
   placeholder: string;
   maxLength: number;
   isMultiline: boolean;
-  initialText: string;
-  /** `text` is already trimmed. */
-  applyText: (report: Report, text: string) => Report;
 };
 
 export function createTitleField(report: Report): EditableField {

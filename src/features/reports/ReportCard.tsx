@@ -4,29 +4,29 @@ import type { ReportSummary } from '../../domain/reportSummary';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { Pill } from '../../ui/Pill';
 import { SplitRow } from '../../ui/SplitRow';
 import { Touchable } from '../../ui/Touchable';
+import { OverallPills } from '../results/OverallPills';
 import { formatCounts } from '../results/reportWording';
-import { OVERALL_PILLS } from '../results/resultAppearance';
 import { ResultStrip } from '../results/ResultStrip';
 import { formatCardLabel, formatSubtitle } from './reportCardWording';
 
 type Props = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   summary: ReportSummary;
+  isSelected?: boolean;
   /** Without it the card is not a button. */
   onPress?: () => void;
 };
 
-export function ReportCard({ summary, onPress, ...accessibilityProps }: Props) {
+export function ReportCard({ summary, isSelected, onPress, ...accessibilityProps }: Props) {
   const card = (
-    <Card style={styles.card}>
+    <Card tone={isSelected ? 'accent' : undefined} style={styles.card}>
       <View style={styles.heading}>
         <SplitRow>
           <AppText variant="strong" style={styles.title}>
             {summary.title}
           </AppText>
-          <Pill {...OVERALL_PILLS[summary.overall]} />
+          <OverallPills summary={summary} />
         </SplitRow>
         <AppText variant="caption" tone="neutral">
           {formatSubtitle(summary)}
@@ -40,7 +40,12 @@ export function ReportCard({ summary, onPress, ...accessibilityProps }: Props) {
   );
   if (!onPress) return card;
   return (
-    <Touchable aria-label={formatCardLabel(summary)} onPress={onPress} {...accessibilityProps}>
+    <Touchable
+      aria-label={formatCardLabel(summary)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      {...accessibilityProps}
+    >
       {card}
     </Touchable>
   );

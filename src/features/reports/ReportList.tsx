@@ -4,8 +4,7 @@ import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-nativ
 
 import type { ReportSummary } from '../../domain/reportSummary';
 import { spacing } from '../../theme/tokens';
-import { SectionLabel } from '../../ui/SectionLabel';
-import { formatMonth } from '../../utils/dates';
+import { MonthHeading } from './MonthHeading';
 import { ReportListHeader } from './ReportListHeader';
 import { SwipeableReportCard } from './SwipeableReportCard';
 
@@ -16,18 +15,15 @@ const TOAST_CLEARANCE = 84;
 
 type Props = { summaries: ReportSummary[]; emptyView: ReactNode };
 
-/** Each row decides its own month heading, so that opening the list never walks all reports. */
 export function ReportList({ summaries, emptyView }: Props) {
   const listRef = useRef<FlatList<ReportSummary>>(null);
   const [openId, setOpenId] = useState<string | null>(null);
   useScrollToTop(listRef);
 
   function renderRow({ item, index }: ListRenderItemInfo<ReportSummary>) {
-    const month = formatMonth(item);
-    const previous = summaries[index - 1];
     return (
       <View style={styles.row}>
-        {(!previous || formatMonth(previous) !== month) && <SectionLabel>{month}</SectionLabel>}
+        <MonthHeading time={item} previousTime={summaries[index - 1]} />
         <SwipeableReportCard
           summary={item}
           isOpen={item.id === openId}

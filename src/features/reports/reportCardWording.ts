@@ -2,7 +2,7 @@ import type { ReportSummary } from '../../domain/reportSummary';
 import { TEST_DEFINITIONS, TEST_IDS } from '../../domain/testDefinitions';
 import { formatDayAndMonth, formatTime } from '../../utils/dates';
 import { formatCounts, KIND_LABELS } from '../results/reportWording';
-import { OVERALL_PILLS } from '../results/resultAppearance';
+import { formatOverall } from '../results/resultAppearance';
 
 /** "Full check", "Vibration test", "Speaker re-run" or "Re-run of 2 tests". */
 function formatScope({ kind, statusByTestId }: ReportSummary): string {
@@ -23,6 +23,6 @@ export function formatSubtitle(summary: ReportSummary): string {
 }
 
 export function formatCardLabel(summary: ReportSummary): string {
-  const overallLabel = OVERALL_PILLS[summary.overall].label;
+  const overallLabel = formatOverall(summary);
   return [summary.title, overallLabel, formatSubtitle(summary), formatCounts(summary)].join('. ');
 }

@@ -49,7 +49,7 @@ function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${seconds} s` : `${minutes} min ${seconds} s`;
 }
 
-function describeResult(result: TestResult): ResultDescription {
+export function describeResult(result: TestResult): ResultDescription {
   return {
     testId: result.testId,
     title: TEST_DEFINITIONS[result.testId].title,

@@ -12,15 +12,25 @@ export function refreshIndex(): AppThunk<Promise<void>> {
     );
 }
 
-/** Resolves with `null` for a report that is deleted or unreadable. Never rejects. */
-export function loadReport(reportId: string): AppThunk<Promise<Report | null>> {
+/**
+ * Resolves with `null` for a report that is deleted or unreadable. Does not add to the cache, so
+ * it evicts no report that a screen is showing. Never rejects.
+ */
+export function readReport(reportId: string): AppThunk<Promise<Report | null>> {
   return async (dispatch, getState, { repositories }) => {
-    const loadedReport = selectReport(getState(), reportId);
-    if (loadedReport) return loadedReport;
+    const report =
+      selectReport(getState(), reportId) ??
+      (await repositories.reports.read(reportId).catch(() => null));
+    if (!report) await dispatch(refreshIndex());
+    return report;
+  };
+}
 
-    const report = await repositories.reports.read(reportId).catch(() => null);
-    if (report) dispatch(cacheReport(report));
-    else await dispatch(refreshIndex());
+/** As `readReport`, and adds the report to the cache. */
+export function loadReport(reportId: string): AppThunk<Promise<Report | null>> {
+  return async (dispatch, getState) => {
+    const report = await dispatch(readReport(reportId));
+    if (report && !selectReport(getState(), reportId)) dispatch(cacheReport(report));
     return selectReport(getState(), reportId) ?? null;
   };
 }

@@ -38,6 +38,13 @@ export function selectLastFullSummary(state: RootState): ReportSummary | null {
   return selectSummaries(state)?.find(({ kind }) => kind === 'full') ?? null;
 }
 
+export function selectSummary(
+  state: RootState,
+  reportId: string | null,
+): ReportSummary | undefined {
+  return reportId === null ? undefined : selectSummaries(state)?.find(({ id }) => id === reportId);
+}
+
 export const selectRerunSummaries = createSelector(
   [selectSummaries, (_state: RootState, parentReportId: string) => parentReportId],
   (summaries, parentReportId): ReportSummary[] =>

@@ -1,5 +1,6 @@
 import type { PhonePlatform } from '../../../domain/deviceSnapshot';
 import type { Report } from '../../../domain/report';
+import { summarizeReport } from '../../../domain/reportSummary';
 import {
   DISCLAIMER,
   formatCounts,
@@ -7,12 +8,14 @@ import {
   formatScope,
   formatZonedDateTime,
 } from '../../results/reportWording';
-import { OVERALL_PILLS } from '../../results/resultAppearance';
+import { getOverallPills } from '../../results/resultAppearance';
 import { describeSnapshot } from '../../results/snapshotWording';
+import { getChangesTable, getChecklistTable } from '../statusTables';
 import { splitIntoSafeLines } from '../userText';
 import { renderBrandMark, renderPill, renderRing } from './graphics';
 import { html, type Markup } from './markup';
 import { renderResultsTable } from './renderResultsTable';
+import { renderStatusTable } from './renderStatusTable';
 import { renderUserText } from './renderUserText';
 import { getStyles } from './styles';
 
@@ -28,7 +31,7 @@ function renderSummary(report: Report): Markup {
   return html`<section class="summary">
     ${renderRing(report)}
     <div>
-      ${renderPill(OVERALL_PILLS[report.overall])}
+      ${getOverallPills(summarizeReport(report)).map(renderPill)}
       <h1 class="user-text" dir="auto">${splitIntoSafeLines(report.title).join(' ')}</h1>
       <p class="muted">${formatScope(report)}, ${formatZonedDateTime(report)}</p>
       <p class="muted">${formatCounts(report)}</p>
@@ -66,13 +69,19 @@ function renderFooter(report: Report): Markup {
 }
 
 /** `platform` is the one that prints. Its web view may run scripts and load URLs, hence the CSP. */
-export function renderReportHtml(report: Report, platform: PhonePlatform): string {
+export function renderReportHtml(
+  report: Report,
+  platform: PhonePlatform,
+  parent: Report | null,
+): string {
   const sections = [
     renderHeader(),
     renderSummary(report),
     renderSnapshot(report),
+    renderStatusTable(getChangesTable(report, parent)),
     renderResultsTable(report),
     renderNote(report),
+    renderStatusTable(getChecklistTable(report)),
     renderFooter(report),
   ];
   return html`<!doctype html>

@@ -17,7 +17,7 @@ body {
 }
 svg { flex: none; fill: none; stroke-linecap: round; stroke-linejoin: round; }
 section, footer, table { margin-top: 16px; }
-section, footer, tr { break-inside: avoid; page-break-inside: avoid; }
+section, footer, tr, .status-table { break-inside: avoid; page-break-inside: avoid; }
 h2, dt, thead th, .label {
   font-size: 10px;
   font-weight: 600;
@@ -49,6 +49,7 @@ h1 { margin: 4px 0; font-size: 26px; line-height: 34px; font-weight: 600; letter
   white-space: nowrap;
   vertical-align: top;
 }
+.summary .pill { margin-right: 4px; }
 .pill svg { width: 11px; height: 11px; margin-right: 4px; }
 
 dl {
@@ -70,6 +71,9 @@ td .pill { margin-top: -2px; }
 .result-column { width: 88px; }
 .method-column { width: 132px; }
 .time-column { width: 66px; padding-right: 0; text-align: right; }
+.item-column { width: 176px; }
+.answer-column { width: 132px; }
+.status-table tbody th, .status-table tbody td { padding: 7px 8px 4px 0; }
 .evidence { display: flex; align-items: flex-start; }
 .evidence > svg { margin: 0 12px 2px 0; }
 .evidence > div { flex: 1; min-width: 0; }

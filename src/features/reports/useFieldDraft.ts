@@ -1,12 +1,18 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import type { Report } from '../../domain/report';
 import { useLifecycleChange } from '../../hooks/useLifecycleChange';
 import { useAppDispatch } from '../../store/hooks';
 import { editReport } from '../../store/reports/saveThunks';
-import type { EditableField } from './editableFields';
+
+export type DraftField = {
+  initialText: string;
+  /** `text` is already trimmed. */
+  applyText: (report: Report, text: string) => Report;
+};
 
 /** Holds the text being typed, and saves it on unmount and when the app leaves the foreground. */
-export function useFieldDraft(reportId: string, field: EditableField) {
+export function useFieldDraft(reportId: string, field: DraftField) {
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useState(field.initialText);
   const savedTextRef = useRef(field.initialText);
