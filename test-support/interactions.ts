@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { advanceTime, PLATFORM, type User } from './renderApp';
 
 // Longer than the runner's double-tap guard.
-const REACTION_TIME_MS = 400;
+export const REACTION_TIME_MS = 400;
 const MAX_WAIT_MS = 30_000;
 
 /** Advances time until `isMet` returns true. */
@@ -29,5 +30,11 @@ export async function pressButton(user: User, name: string | RegExp) {
 export async function openTab(user: User, name: 'Dashboard' | 'Tests' | 'Reports' | 'Settings') {
   const role = PLATFORM === 'ios' ? 'button' : 'tab';
   await user.press(screen.getByRole(role, { name: new RegExp(`^${name}(, tab.*)?$`) }));
+  await advanceTime(REACTION_TIME_MS);
+}
+
+/** Has an effect only on the Android preset. */
+export async function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await advanceTime(REACTION_TIME_MS);
 }

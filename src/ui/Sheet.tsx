@@ -36,7 +36,6 @@ export function Sheet({ title, onClose, onShow, children, footer, isScrollable =
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           accessible={false}
-          tabIndex={-1}
           importantForAccessibility="no"
           onPress={onClose}
           style={[styles.dismissArea, { minHeight: insets.top + spacing.sm }]}
@@ -74,7 +73,7 @@ export function Sheet({ title, onClose, onShow, children, footer, isScrollable =
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: palette.scrim },
-    dismissArea: { flex: 1 },
+    dismissArea: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
     sheet: {
       flexShrink: 1,
       backgroundColor: palette.surface,
