@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { createTextScaleCss } from './createTextScaleCss';
 
@@ -14,9 +14,30 @@ const VARIANTS = [
   { name: 'dark', phone: REGULAR_PHONE, colorScheme: 'dark', fontScale: 1 },
 ] as const;
 
+const BACKGROUND_COLORS = { dark: 'rgb(10, 13, 18)', light: 'rgb(243, 245, 249)' };
 const HIDE_REFRESH_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 const LAYOUT_DURATION_MS = 200;
 const PAUSE_LEAD_MS = 300;
+
+async function emulateColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme });
+  // A screenshot forces a frame, which delivers the resize and colour scheme events.
+  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+}
+
+/** Chromium drops the change event when a render reads the scheme first, so this retries. */
+async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  await expect(async () => {
+    await emulateColorScheme(page, colorScheme === 'dark' ? 'light' : 'dark');
+    await emulateColorScheme(page, colorScheme);
+    const appRoot = page.locator(
+      '#root div[style*=background-color], #root div[class*=backgroundColor]',
+    );
+    await expect(appRoot.first()).toHaveCSS('background-color', BACKGROUND_COLORS[colorScheme], {
+      timeout: 500,
+    });
+  }).toPass();
+}
 
 /** Saves the current state in both themes at two sizes, and at 200% text, under screenshots/. */
 export async function captureState(page: Page, stateName: string) {
@@ -24,9 +45,7 @@ export async function captureState(page: Page, stateName: string) {
   for (const { name, phone, colorScheme, fontScale } of VARIANTS) {
     await page.setViewportSize({ width: phone.width, height: phone.height });
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
-    await page.emulateMedia({ colorScheme });
-    // A screenshot forces a frame, which delivers the resize and colour scheme events.
-    await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+    await setColorScheme(page, colorScheme);
     await page.evaluate((scale) => window.setFontScale?.(scale), fontScale);
     await page.waitForTimeout(LAYOUT_DURATION_MS);
     await page.screenshot({
