@@ -55,6 +55,9 @@ test('microphone', async ({ page }) => {
   await page.getByText('Now listen').waitFor();
   await captureBriefState(page, 'microphone-playback');
   await captureQuestion(page, 'microphone');
+  await updatePhone(page, { volume: 0.1 });
+  await page.getByText('Volume is at 10%').waitFor();
+  await captureState(page, 'microphone-low-volume');
 });
 
 test('vibration', async ({ page }) => {

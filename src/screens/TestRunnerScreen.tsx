@@ -7,6 +7,8 @@ export function TestRunnerScreen({ navigation }: StackScreenProps<'TestRunner'>)
   const run = useAppSelector(selectRun);
 
   function handleEnded(reportId: string | null) {
+    // Android back closes this screen during the save; `replace` would then remove the tabs.
+    if (!navigation.isFocused()) return;
     if (reportId === null) navigation.goBack();
     else navigation.replace('ReportDetail', { reportId });
   }

@@ -9,7 +9,7 @@ type Props = { step: TestStepController; hint: string | undefined };
 export function ErrorStep({ step, hint }: Props) {
   return (
     <StepPage
-      actions={<Button label="Retry" isBusy={step.isPreparing} onPress={step.resumeTest} />}
+      actions={<Button label="Retry" isBusy={step.isPreparing} onPress={step.startTest} />}
       onSkip={() => step.skipTest(null)}
     >
       <MessageBlock

@@ -15,15 +15,23 @@ type Props = { testId: TestId; step: TestStepController };
 export function InstructionStep({ testId, step }: Props) {
   const { system } = useServices();
   const { instruction, getStartNotice } = HARDWARE_TESTS[testId];
-  const notice = step.routeWarning?.notice ?? getStartNotice?.(system.platform);
-  useAnnouncement(`${instruction.title}. ${instruction.body}`);
+  const { routeWarning } = step;
+  const startNotice = getStartNotice?.(system.platform);
+  const notice = routeWarning?.notice ?? startNotice;
+  // The volume warning is left out, because it would be repeated at each step of the volume.
+  const spokenMessages = routeWarning?.isBlocking ? [notice] : [instruction, startNotice];
+  useAnnouncement(
+    spokenMessages
+      .flatMap((message) => (message ? `${message.title}. ${message.body ?? ''}` : []))
+      .join(' '),
+  );
   return (
     <StepPage
       actions={
         <Button
           label="Start"
           isBusy={step.isPreparing}
-          isDisabled={step.routeWarning?.isBlocking}
+          isDisabled={routeWarning?.isBlocking}
           onPress={step.startTest}
         />
       }

@@ -8,6 +8,7 @@ import { capitalize } from '../../utils/text';
 import { HARDWARE_TESTS } from '../hardwareTests/registry';
 import { StepPage } from '../hardwareTests/shared/StepPage';
 import { useTimeout } from '../hardwareTests/shared/useTimeout';
+import { OpenSettingsButton } from '../settings/OpenSettingsButton';
 import { MessageBlock } from './MessageBlock';
 import type { TestStepController } from './useTestStep';
 
@@ -60,13 +61,12 @@ function FailedResult({ testId, verdict, step, continueLabel, onContinue }: Prop
 }
 
 function DeniedResult({ testId, step, continueLabel, onContinue }: Props) {
-  const { system } = useServices();
   const permissionName = capitalize(TEST_DEFINITIONS[testId].permissions.join(' and '));
   return (
     <StepPage
       actions={
         <>
-          <Button label="Open Settings" onPress={() => void system.openAppSettings()} />
+          <OpenSettingsButton variant="primary" />
           <Button variant="secondary" label={continueLabel} onPress={onContinue} />
         </>
       }

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getStatusByTestId } from '../../domain/report';
 import type { Run } from '../../domain/run';
 import type { TestId } from '../../domain/testDefinitions';
 import { MAX_RESULT_NOTE_LENGTH } from '../../domain/testResult';
@@ -38,7 +39,8 @@ export function TestStep({ run, testId, onAdvance, onExit }: Props) {
   }
 
   function handleExitConfirmed() {
-    step.savePartialVerdict();
+    // A retry that is stopped halfway must not replace the failure that it repeats.
+    if (getStatusByTestId(run.results)[testId] !== 'failed') step.savePartialVerdict();
     onExit();
   }
 
@@ -64,7 +66,7 @@ export function TestStep({ run, testId, onAdvance, onExit }: Props) {
           hasNote={step.note.trim() !== ''}
           onVerdict={step.reportVerdict}
           onError={step.reportError}
-          onSkip={() => step.skipTest('user')}
+          onSkip={step.skipLiveAction}
           onPause={step.pauseTest}
           onEditNote={() => setOpenSheet('note')}
         />

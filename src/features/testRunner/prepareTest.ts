@@ -33,10 +33,13 @@ export async function prepareTest(
     const isGranted = await rejectOnAbort(services.permissions.request(permission), signal);
     if (!isGranted) return 'permission_denied';
   }
-  // A permission dialog's answer can arrive before the app is active again.
-  await rejectOnAbort(waitUntilActive(services.lifecycle, signal), signal);
 
-  if (!getRouteWarning) return 'ready';
-  const route = await rejectOnAbort(services.audio.getRoute(), signal);
-  return getRouteWarning(route)?.isBlocking ? 'blocked' : 'ready';
+  if (getRouteWarning) {
+    const route = await rejectOnAbort(services.audio.getRoute(), signal);
+    if (getRouteWarning(route)?.isBlocking) return 'blocked';
+  }
+  // Last, so that no live action starts in the background. A permission dialog's answer, too, can
+  // arrive before the app is active again.
+  await rejectOnAbort(waitUntilActive(services.lifecycle, signal), signal);
+  return 'ready';
 }

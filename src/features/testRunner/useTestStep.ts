@@ -106,6 +106,9 @@ export function useTestStep(testId: TestId, onAdvance: () => void) {
     reportVerdict: (verdict: Verdict) => {
       if (attempt.isRunning()) showResult(verdict);
     },
+    skipLiveAction: () => {
+      if (attempt.isRunning()) skipTest('user');
+    },
     hasPartialVerdict: () => phase.name !== 'result' && getPartialVerdict() !== null,
     savePartialVerdict: () => {
       const verdict = getPartialVerdict();

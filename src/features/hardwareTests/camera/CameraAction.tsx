@@ -34,7 +34,8 @@ export function CameraAction({
   );
   const [previewStatus, setPreviewStatus] = useState<'starting' | 'showing' | 'error'>('starting');
   const facing = backStatus === undefined ? 'back' : 'front';
-  useAnnouncement(CAMERA_LABELS[facing]);
+  const hasError = previewStatus === 'error';
+  useAnnouncement(hasError ? `${CAMERA_LABELS[facing]} did not start` : CAMERA_LABELS[facing]);
   useHardwareTask(async (signal) => {
     setCapabilities(await rejectOnAbort(camera.getCapabilities(), signal));
   }, onError);
@@ -55,7 +56,6 @@ export function CameraAction({
   };
 
   // A dead camera shows as an error, so Fail stays available next to Retry and Skip.
-  const hasError = previewStatus === 'error';
   return (
     <StepPage
       stepKey={facing}

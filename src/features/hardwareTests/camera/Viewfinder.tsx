@@ -25,7 +25,7 @@ export function Viewfinder({ facing, isShowing, onShowing, onError }: Props) {
   // Android opens each camera separately, and reports it only if that succeeds.
   const sessionKey = system.platform === 'android' ? facing : undefined;
   const { isReady, handleReady } = useCameraStartup(onError, sessionKey);
-  useTimeout(onShowing, isReady && !isShowing ? SWITCH_DURATION_MS : null);
+  useTimeout(onShowing, isReady && !isShowing ? SWITCH_DURATION_MS : null, facing);
 
   return (
     <View

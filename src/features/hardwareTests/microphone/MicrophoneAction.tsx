@@ -23,6 +23,7 @@ export function MicrophoneAction(liveAction: LiveActionProps) {
       />
     );
   }
+  const recordedLevelsDb = liveAction.progress.getMeasurements().evidence?.levelSamplesDb ?? [];
   return (
     <StepPage onSkip={liveAction.onSkip}>
       {isRecording ? (
@@ -33,7 +34,7 @@ export function MicrophoneAction(liveAction: LiveActionProps) {
       <LevelMeter
         ref={meterRef}
         isRecording={isRecording}
-        initialLevelsDb={liveAction.progress.getMeasurements().evidence?.levelSamplesDb ?? []}
+        initialLevelsDb={isRecording ? [] : recordedLevelsDb}
       />
     </StepPage>
   );

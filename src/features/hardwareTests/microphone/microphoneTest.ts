@@ -1,6 +1,7 @@
 import { MIN_PEAK_DB } from '../../../domain/testParameters';
 import { formatNumber } from '../../../utils/numbers';
 import type { HardwareTest, RouteWarning } from '../hardwareTest';
+import { getVolumeWarning } from '../shared/volumeRules';
 import { MicrophoneAction } from './MicrophoneAction';
 
 const HEADSET_WARNING: RouteWarning = {
@@ -20,7 +21,7 @@ export const microphoneTest: HardwareTest = {
     title: 'Record your voice',
     body: 'Speak for five seconds, then listen to it. The recording is deleted afterwards.',
   },
-  getRouteWarning: ({ isInputExternal }) => (isInputExternal ? HEADSET_WARNING : null),
+  getRouteWarning: (route) => (route.isInputExternal ? HEADSET_WARNING : getVolumeWarning(route)),
   describeFailure: ({ failureCode }) =>
     failureCode === 'level_too_low'
       ? `The sound stayed below ${formatNumber(MIN_PEAK_DB)} dB.`

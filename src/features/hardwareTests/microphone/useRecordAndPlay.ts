@@ -21,7 +21,8 @@ export function useRecordAndPlay(
   const [isPlaying, setIsPlaying] = useState(false);
 
   useHardwareTask(async (signal) => {
-    await waitForScreenReader(system, 'Start speaking now.', signal);
+    // The recording starts seconds after the cue, so a short answer would be over before it.
+    await waitForScreenReader(system, 'Keep talking until you hear yourself.', signal);
     const levelsDb: number[] = [];
     const finishedRecording = await audio.record(
       {

@@ -10,20 +10,18 @@ import { CountdownReadout } from '../shared/CountdownReadout';
 import { StepPage } from '../shared/StepPage';
 import { RotationReadout } from './RotationReadout';
 import { TiltReadout } from './TiltReadout';
-import { addTilt, getCompletedAxes, getTilt } from './tiltRules';
+import { addAcceleration, getCompletedAxes } from './tiltRules';
 
 function getPrompt(metrics: TestResult['metrics']): string {
   return getCompletedAxes(metrics).isForwardDone ? 'Now tilt it sideways' : 'Tilt it upright';
 }
 
-export function MotionAction({ progress, onVerdict, onSkip }: LiveActionProps) {
+export function MotionAction({ progress, onVerdict, onError, onSkip }: LiveActionProps) {
   const [prompt, setPrompt] = useState(() => getPrompt(progress.getMeasurements().metrics));
   useAnnouncement(prompt);
 
   function handleSample(acceleration: Vector3) {
-    const tilt = getTilt(acceleration);
-    if (!tilt) return;
-    const metrics = addTilt(progress.getMeasurements().metrics, tilt);
+    const metrics = addAcceleration(progress.getMeasurements().metrics, acceleration);
     progress.setMeasurements({ metrics });
     const { isForwardDone, isSidewaysDone } = getCompletedAxes(metrics);
     if (isForwardDone && isSidewaysDone) onVerdict({ status: 'passed', reason: 'auto', metrics });
@@ -40,6 +38,7 @@ export function MotionAction({ progress, onVerdict, onSkip }: LiveActionProps) {
       <TiltReadout
         progress={progress}
         onSample={handleSample}
+        onError={onError}
         countdown={
           <CountdownReadout
             progress={progress}
@@ -48,7 +47,7 @@ export function MotionAction({ progress, onVerdict, onSkip }: LiveActionProps) {
           />
         }
       />
-      <RotationReadout progress={progress} />
+      <RotationReadout progress={progress} onError={onError} />
     </StepPage>
   );
 }

@@ -28,10 +28,11 @@ type Props = {
   progress: AttemptProgress;
   countdown: ReactNode;
   onSample: (sample: Vector3) => void;
+  onError: () => void;
 };
 
-export function TiltReadout({ progress, countdown, onSample }: Props) {
-  const sample = useMotionSample('accelerometer', onSample);
+export function TiltReadout({ progress, countdown, onSample, onError }: Props) {
+  const sample = useMotionSample('accelerometer', onSample, onError);
   const tilt = sample && getTilt(sample);
   const { metrics } = progress.getMeasurements();
   const { isForwardDone, isSidewaysDone } = getCompletedAxes(metrics);

@@ -10,6 +10,7 @@ export type Tilt = { forwardDeg: number; sidewaysDeg: number };
 const GRAVITY_TOLERANCE_G = 0.25;
 // Held still on a diagonal, both axes read about 45°, and noise alone would carry each past it.
 const DIAGONAL_TILT_DEG = 38;
+const NO_TILT: Tilt = { forwardDeg: 0, sidewaysDeg: 0 };
 
 const getMagnitude = ({ x, y, z }: Vector3) => Math.hypot(x, y, z);
 
@@ -22,10 +23,17 @@ export function getTilt(acceleration: Vector3): Tilt | null {
 }
 
 /** Rounds down, so that the stored tilt is on the same side of the threshold as the reading. */
-export function addTilt(metrics: Metrics, tilt: Tilt): Metrics {
+function getCountedTilt(acceleration: Vector3): Tilt {
+  const tilt = getTilt(acceleration) ?? NO_TILT;
   const forwardDeg = Math.floor(Math.abs(tilt.forwardDeg));
   const sidewaysDeg = Math.floor(Math.abs(tilt.sidewaysDeg));
-  if (Math.min(forwardDeg, sidewaysDeg) > DIAGONAL_TILT_DEG) return metrics;
+  const isDiagonal = Math.min(forwardDeg, sidewaysDeg) > DIAGONAL_TILT_DEG;
+  return isDiagonal ? NO_TILT : { forwardDeg, sidewaysDeg };
+}
+
+/** An unusable sample counts as 0°, so the tilt is absent only if the sensor sent nothing. */
+export function addAcceleration(metrics: Metrics, acceleration: Vector3): Metrics {
+  const { forwardDeg, sidewaysDeg } = getCountedTilt(acceleration);
   const forwardTiltDeg = Math.max(metrics.forwardTiltDeg ?? 0, forwardDeg);
   const sidewaysTiltDeg = Math.max(metrics.sidewaysTiltDeg ?? 0, sidewaysDeg);
   const maxTiltDeg = Math.max(forwardTiltDeg, sidewaysTiltDeg);

@@ -7,6 +7,7 @@ import { useServices } from '../../../services/ServicesContext';
 export function useMotionSample(
   sensor: MotionSensor,
   onSample: (sample: Vector3) => void,
+  onError: () => void,
 ): Vector3 | null {
   const { motion } = useServices();
   const [latestSample, setLatestSample] = useState<Vector3 | null>(null);
@@ -14,6 +15,14 @@ export function useMotionSample(
     setLatestSample(sample);
     onSample(sample);
   });
-  useEffect(() => motion.subscribe(sensor, (sample) => handleSample(sample)), [motion, sensor]);
+  const handleError = useEffectEvent(onError);
+  useEffect(() => {
+    try {
+      return motion.subscribe(sensor, (sample) => handleSample(sample));
+    } catch {
+      handleError();
+      return undefined;
+    }
+  }, [motion, sensor]);
   return latestSample;
 }

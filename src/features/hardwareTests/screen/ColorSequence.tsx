@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_COLOR_NAMES } from '../../../domain/testParameters';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
@@ -31,6 +32,8 @@ export function ColorSequence({ onDefect, onComplete, onSkip }: Props) {
   const insets = useSafeAreaInsets();
   const [colorIndex, setColorIndex] = useState(0);
   const colorName = SCREEN_COLOR_NAMES[colorIndex] ?? 'black';
+  const colorLabel = `${capitalize(colorName)}, ${colorIndex + 1} of ${SCREEN_COLOR_NAMES.length}`;
+  useAnnouncement(colorLabel);
 
   function handleNext() {
     if (colorIndex + 1 < SCREEN_COLOR_NAMES.length) setColorIndex(colorIndex + 1);
@@ -48,8 +51,7 @@ export function ColorSequence({ onDefect, onComplete, onSkip }: Props) {
       <View style={[styles.controls, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Card style={styles.card}>
           <AppText variant="caption" tone="neutral" isCentered>
-            {capitalize(colorName)}, {colorIndex + 1} of {SCREEN_COLOR_NAMES.length}. Tap the colour
-            to go on.
+            {colorLabel}. Tap the colour to go on.
           </AppText>
           <LinkRow>
             <TextButton label="I see a defect" tone="danger" onPress={() => onDefect(colorIndex)} />

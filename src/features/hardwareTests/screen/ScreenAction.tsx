@@ -8,7 +8,8 @@ import { getColorDefectVerdict, getGridMeasurements } from './screenVerdict';
 import { TouchGrid } from './TouchGrid';
 import { useFullScreen } from './useFullScreen';
 
-export function ScreenAction({ progress, onVerdict, onSkip, onPause }: LiveActionProps) {
+export function ScreenAction(liveAction: LiveActionProps) {
+  const { progress, onVerdict, onSkip } = liveAction;
   const [hasGridStarted, setHasGridStarted] = useState(
     () => progress.getMeasurements().evidence !== undefined,
   );
@@ -23,7 +24,7 @@ export function ScreenAction({ progress, onVerdict, onSkip, onPause }: LiveActio
     <>
       <StatusBar hidden />
       {hasGridStarted ? (
-        <TouchGrid progress={progress} onVerdict={onVerdict} onPause={onPause} />
+        <TouchGrid {...liveAction} />
       ) : (
         <ColorSequence
           onDefect={(colorIndex) => onVerdict(getColorDefectVerdict(colorIndex))}

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
+import { useServices } from '../../../services/ServicesContext';
 import { darkPalette } from '../../../theme/tokens';
 import type { LiveActionProps } from '../hardwareTest';
 import { CannotFinishButton } from './CannotFinishButton';
@@ -10,9 +11,10 @@ import { CELL_INDEXES, getCellIndexAt, type GridSize } from './gridGeometry';
 import { createGridStore } from './gridStore';
 import { getGridMeasurements, getGridVerdict } from './screenVerdict';
 
-type Props = Pick<LiveActionProps, 'progress' | 'onVerdict' | 'onPause'>;
+type Props = Pick<LiveActionProps, 'progress' | 'onVerdict' | 'onError' | 'onSkip' | 'onPause'>;
 
-export function TouchGrid({ progress, onVerdict, onPause }: Props) {
+export function TouchGrid({ progress, onVerdict, onError, onSkip, onPause }: Props) {
+  const { system } = useServices();
   const [grid] = useState(() =>
     createGridStore(progress.getMeasurements().evidence?.untouchedCellIndexes ?? CELL_INDEXES),
   );
@@ -30,6 +32,12 @@ export function TouchGrid({ progress, onVerdict, onPause }: Props) {
       progress.setMeasurements(getGridMeasurements(untouchedCellIndexes));
       if (untouchedCellIndexes.length === 0) onVerdict(getGridVerdict(untouchedCellIndexes));
     }
+  }
+
+  async function reportIncompleteGrid() {
+    // A screen reader takes the touches, so untouched cells say nothing about the screen.
+    if (await system.isScreenReaderEnabled()) onSkip();
+    else onVerdict(getGridVerdict(grid.getUntouchedCellIndexes()));
   }
 
   return (
@@ -57,10 +65,7 @@ export function TouchGrid({ progress, onVerdict, onPause }: Props) {
         ))}
       </View>
       <GridCounter grid={grid} />
-      <CannotFinishButton
-        grid={grid}
-        onPress={() => onVerdict(getGridVerdict(grid.getUntouchedCellIndexes()))}
-      />
+      <CannotFinishButton grid={grid} onPress={() => void reportIncompleteGrid().catch(onError)} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { Halo } from '../../../ui/Halo';
 import { Headline } from '../../../ui/Headline';
 import type { IconName } from '../../../ui/Icon';
+import { Notice } from '../../../ui/Notice';
 import { TextButton } from '../../../ui/TextButton';
 import type { LiveActionProps } from '../hardwareTest';
 import { AnswerButtons, type Answer } from './AnswerButtons';
@@ -26,7 +27,7 @@ export function QuestionStep({
   repeatLabel = 'Play again',
   onRepeat,
 }: Props) {
-  const { progress, hasNote, onVerdict, onSkip, onEditNote } = liveAction;
+  const { progress, routeWarning, hasNote, onVerdict, onSkip, onEditNote } = liveAction;
   useAnnouncement(`${QUESTION} ${expectation}`);
 
   function handleAnswer(status: Answer) {
@@ -37,6 +38,7 @@ export function QuestionStep({
     <StepPage actions={<AnswerButtons onAnswer={handleAnswer} />} skipLabel="Skip" onSkip={onSkip}>
       <Halo icon={icon} />
       <Headline title={QUESTION} body={expectation} />
+      {routeWarning && <Notice {...routeWarning.notice} />}
       <LinkRow>
         <TextButton icon="refresh" label={repeatLabel} onPress={onRepeat} />
         <NoteButton hasNote={hasNote} onEditNote={onEditNote} />

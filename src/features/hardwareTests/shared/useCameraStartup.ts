@@ -11,6 +11,6 @@ const STARTUP_TIMEOUT_MS = 8000;
 export function useCameraStartup(onError: () => void, sessionKey = 'initial') {
   const [readySessionKey, setReadySessionKey] = useState<string>();
   const isReady = readySessionKey === sessionKey;
-  useTimeout(onError, isReady ? null : STARTUP_TIMEOUT_MS);
+  useTimeout(onError, isReady ? null : STARTUP_TIMEOUT_MS, sessionKey);
   return { isReady, handleReady: () => setReadySessionKey(sessionKey) };
 }

@@ -4,7 +4,7 @@ import type { Digit } from '../../../services/audioService';
 import { radius, sizes, spacing } from '../../../theme/tokens';
 import { createStyleHook } from '../../../theme/usePalette';
 import { AppText } from '../../../ui/AppText';
-import { DIGIT_COUNT } from './speakerRules';
+import { DIGIT_COUNT } from './randomDigits';
 
 type Props = { digits: Digit[] };
 

@@ -8,6 +8,7 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/Touchable';
 import { useIllustrationScale } from '../../../ui/useIllustrationScale';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 
 const DIGIT_ROWS: Digit[][] = [
   ['1', '2', '3'],
@@ -30,6 +31,7 @@ function Key({ label, onPress, children }: KeyProps) {
 
 type Props = { onDigit: (digit: Digit) => void; onDelete: () => void; onReplay: () => void };
 
+/** A new `key` guards it against a double tap again. */
 export function Keypad({ onDigit, onDelete, onReplay }: Props) {
   const styles = useStyles();
   const renderDigitKey = (digit: Digit) => (
@@ -38,7 +40,7 @@ export function Keypad({ onDigit, onDelete, onReplay }: Props) {
     </Key>
   );
   return (
-    <View style={styles.keypad}>
+    <DoubleTapGuard style={styles.keypad}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={styles.row}>
           {digits.map(renderDigitKey)}
@@ -55,7 +57,7 @@ export function Keypad({ onDigit, onDelete, onReplay }: Props) {
           <Icon name="backspace-outline" size={24} />
         </Key>
       </View>
-    </View>
+    </DoubleTapGuard>
   );
 }
 

@@ -1,4 +1,5 @@
 import { MAX_SPEAKER_ATTEMPT_COUNT } from '../../../domain/testParameters';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Halo } from '../../../ui/Halo';
@@ -16,12 +17,20 @@ import { useDigitChallenge } from './useDigitChallenge';
 
 const HALO_DIAMETER = 112;
 
+const STATUS_TITLES = {
+  playing: 'Listen…',
+  played: 'Type the digits',
+  volumeTooLow: 'Turn the volume up',
+};
+
 export function SpeakerAction(liveAction: LiveActionProps) {
   const { routeWarning, onSkip } = liveAction;
   const challenge = useDigitChallenge(liveAction);
   const { status, mismatchCount, reportFailure, replayDigits } = challenge;
   const hasRoomForHalo = useIllustrationScale() === 1;
   const isPlaying = status === 'playing';
+  const title = STATUS_TITLES[status];
+  useAnnouncement(isPlaying ? null : title);
 
   if (status === 'volumeTooLow') {
     return (
@@ -32,7 +41,7 @@ export function SpeakerAction(liveAction: LiveActionProps) {
       >
         <Halo icon="volume-low" tone="warning" />
         <Headline
-          title="Turn the volume up"
+          title={title}
           body="It was too low to judge the speaker. Turn it up and replay."
         />
         {routeWarning && <Notice {...routeWarning.notice} />}
@@ -64,7 +73,7 @@ export function SpeakerAction(liveAction: LiveActionProps) {
         <Halo icon="volume-high" maxDiameter={HALO_DIAMETER} isPulsing={isPlaying} />
       )}
       <AppText role="heading" variant="heading" isCentered>
-        {isPlaying ? 'Listen…' : 'Type the digits'}
+        {title}
       </AppText>
       {mismatchCount > 0 && (
         <Pill
@@ -77,6 +86,7 @@ export function SpeakerAction(liveAction: LiveActionProps) {
       )}
       <DigitSlots digits={challenge.typedDigits} />
       <Keypad
+        key={mismatchCount}
         onDigit={challenge.typeDigit}
         onDelete={challenge.deleteDigit}
         onReplay={replayDigits}

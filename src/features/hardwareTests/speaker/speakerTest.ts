@@ -1,6 +1,16 @@
-import type { HardwareTest } from '../hardwareTest';
+import type { HardwareTest, RouteWarning } from '../hardwareTest';
+import { getVolumeWarning } from '../shared/volumeRules';
 import { SpeakerAction } from './SpeakerAction';
-import { getSpeakerWarning } from './speakerRules';
+
+const HEADPHONES_WARNING: RouteWarning = {
+  isBlocking: true,
+  notice: {
+    icon: 'headset',
+    tone: 'warning',
+    title: 'Headphones are connected',
+    body: 'Disconnect headphones and other speakers, so that the sound comes from the phone.',
+  },
+};
 
 export const speakerTest: HardwareTest = {
   LiveAction: SpeakerAction,
@@ -8,7 +18,8 @@ export const speakerTest: HardwareTest = {
     title: 'Listen for three digits',
     body: 'You will hear a tone, then a number. Type the number you hear.',
   },
-  getRouteWarning: getSpeakerWarning,
+  getRouteWarning: (route) =>
+    route.isOutputExternal ? HEADPHONES_WARNING : getVolumeWarning(route),
   describeFailure: ({ failureCode }) => {
     if (failureCode === 'no_sound') return 'You heard no sound.';
     if (failureCode === 'distorted_sound') return 'The sound was distorted.';

@@ -7,8 +7,9 @@ import { useServices } from '../../../services/ServicesContext';
 import { rejectOnAbort } from '../../../utils/abort';
 import type { LiveActionProps } from '../hardwareTest';
 import { useHardwareTask } from '../shared/useHardwareTask';
+import { getVolumePercent, isVolumeLow } from '../shared/volumeRules';
 import { waitForScreenReader } from '../shared/waitForScreenReader';
-import { createRandomDigits, DIGIT_COUNT, getVolumePercent, isVolumeLow } from './speakerRules';
+import { createRandomDigits, DIGIT_COUNT } from './randomDigits';
 
 type Failure = Pick<Verdict, 'reason' | 'failureCode'>;
 

@@ -7,7 +7,11 @@ import {
   waitUntil,
 } from '../../../../test-support/interactions';
 import { advanceTime, renderApp } from '../../../../test-support/renderApp';
-import { passTest, startHardwareTest } from '../../../../test-support/runnerSteps';
+import {
+  openHardwareTest,
+  passTest,
+  startHardwareTest,
+} from '../../../../test-support/runnerSteps';
 import {
   readSavedReports,
   waitForSavedReport,
@@ -135,4 +139,20 @@ it('recovers a failure from a killed run as an incomplete report', async () => {
   expect(await readSavedReports(app)).toMatchObject([
     { failed: 1, skipped: 0, overall: 'incomplete' },
   ]);
+});
+
+it('does not start a live action when the app leaves during the last check', async () => {
+  const { user, phone, services } = await renderApp();
+  await openHardwareTest(user, 'Speaker');
+  await advanceTime(500);
+  const { getRoute } = services.audio;
+  jest.spyOn(services.audio, 'getRoute').mockImplementation(() => {
+    phone.update({ lifecycleState: 'background' });
+    return getRoute();
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Start' }));
+  await advanceTime(1000);
+
+  expect(phone.get().playedClips).toEqual([]);
 });

@@ -105,3 +105,13 @@ it('announces the result', async () => {
 
   expect(phone.get().announcements.at(-1)).toBe('Failed. You did not feel the phone vibrate.');
 });
+
+it('says so when Open Settings fails after a denied permission', async () => {
+  const { user, services } = await renderApp({ cameraPermission: 'denied' });
+  jest.spyOn(services.system, 'openAppSettings').mockRejectedValue(new Error('No activity found'));
+  await startHardwareTest(user, 'Flashlight');
+
+  await pressButton(user, 'Open Settings');
+
+  expect(screen.getByText(/Settings didn’t open/)).toBeOnTheScreen();
+});

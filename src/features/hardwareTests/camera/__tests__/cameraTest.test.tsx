@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Scenario } from '../../../../../dev/prepareScenario';
 import { pressButton, waitForText } from '../../../../../test-support/interactions';
-import { renderApp } from '../../../../../test-support/renderApp';
+import { advanceTime, renderApp } from '../../../../../test-support/renderApp';
 import { startHardwareTest } from '../../../../../test-support/runnerSteps';
 import { waitForSavedResult } from '../../../../../test-support/savedReports';
 
@@ -63,4 +63,46 @@ it('cannot pass an Android front camera that never opens', async () => {
   await waitForText('It did not start');
 
   expect(screen.getByRole('button', { name: 'Pass' })).toBeDisabled();
+});
+
+it('keeps a failure when the user stops halfway through its retry', async () => {
+  const app = await startCameraTest();
+  await pressButton(app.user, 'Pass');
+  await pressButton(app.user, 'Fail');
+  await pressButton(app.user, 'Retry');
+  await pressButton(app.user, 'Pass');
+
+  await pressButton(app.user, 'Close');
+  await pressButton(app.user, 'Stop');
+
+  expect(await waitForSavedResult(app)).toMatchObject({ status: 'failed' });
+});
+
+it('gives the front camera its own start-up time after a back camera that hangs', async () => {
+  const { user } = await startCameraTest({ platform: 'android', hardwareBehavior: 'hanging' });
+  await advanceTime(7000);
+  await pressButton(user, 'Fail');
+
+  await advanceTime(2000);
+
+  expect(screen.queryByText('It did not start')).toBeNull();
+});
+
+it('waits for the iOS camera switch after an early answer for the back camera', async () => {
+  const { user } = await startCameraTest({ platform: 'ios' });
+  await waitForText('Did it work?');
+  await advanceTime(500);
+  await pressButton(user, 'Skip');
+
+  await advanceTime(500);
+
+  expect(screen.getByRole('button', { name: 'Pass' })).toBeDisabled();
+});
+
+it('announces a camera that did not start', async () => {
+  const { phone } = await startCameraTest({ hardwareBehavior: 'throwing' });
+
+  await waitForText('It did not start');
+
+  expect(phone.get().announcements.at(-1)).toBe('Back camera did not start');
 });

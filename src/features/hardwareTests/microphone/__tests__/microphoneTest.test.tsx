@@ -86,3 +86,23 @@ it('does not re-render the step for a meter sample', async () => {
   expect(screen.getByText('2 s left')).toBeOnTheScreen();
   expect(renderStep).not.toHaveBeenCalled();
 });
+
+it('warns at the question that the playback was too quiet to judge', async () => {
+  await startMicrophoneTest({ volume: 0 });
+
+  await waitForText('Did it work?');
+
+  expect(screen.getByText('Volume is at 0%')).toBeOnTheScreen();
+});
+
+it('starts with an empty meter when it records again after a pause', async () => {
+  const { user, updatePhone } = await startMicrophoneTest({ isScreenReaderEnabled: true });
+  await waitForText('Did it work?');
+  await updatePhone({ lifecycleState: 'background' });
+  await updatePhone({ lifecycleState: 'active' });
+
+  await pressButton(user, 'Resume');
+  await waitForText('Say something');
+
+  expect(screen.getByText('5 s left')).toBeOnTheScreen();
+});

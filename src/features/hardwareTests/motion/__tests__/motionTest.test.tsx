@@ -64,3 +64,29 @@ it('does not re-render the step for a sensor sample', async () => {
   expect(screen.getByText('20°')).toBeOnTheScreen();
   expect(renderStep).not.toHaveBeenCalled();
 });
+
+it('does not report a shaken phone’s accelerometer as silent', async () => {
+  const { user, services } = await renderApp({ plan: 'lifetime' });
+  const { subscribe } = services.motion;
+  jest
+    .spyOn(services.motion, 'subscribe')
+    .mockImplementation((sensor, onSample) =>
+      subscribe(sensor, () => onSample({ x: 2, y: 0, z: -1 })),
+    );
+  await startHardwareTest(user, 'Motion');
+
+  await pressButton(user, 'Finish and see report');
+
+  expect(await waitForText(/0° forward, 0° sideways/)).toBeOnTheScreen();
+});
+
+it('shows a hardware error when subscribing to a sensor throws', async () => {
+  const { user, services } = await renderApp({ plan: 'lifetime' });
+  jest.spyOn(services.motion, 'subscribe').mockImplementation(() => {
+    throw new Error('addListener failed');
+  });
+
+  await startHardwareTest(user, 'Motion');
+
+  expect(screen.getByText('The test could not run')).toBeOnTheScreen();
+});

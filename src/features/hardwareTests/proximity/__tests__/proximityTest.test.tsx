@@ -2,9 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import type { Scenario } from '../../../../../dev/prepareScenario';
 import { pressButton, waitForText } from '../../../../../test-support/interactions';
-import { renderApp } from '../../../../../test-support/renderApp';
-import { passLiveAction, startHardwareTest } from '../../../../../test-support/runnerSteps';
+import { advanceTime, renderApp } from '../../../../../test-support/renderApp';
+import {
+  openHardwareTest,
+  passLiveAction,
+  startHardwareTest,
+} from '../../../../../test-support/runnerSteps';
 import { waitForSavedResult } from '../../../../../test-support/savedReports';
+import { delay } from '../../../../utils/abort';
 
 async function startProximityTest(scenario: Scenario = {}) {
   const app = await renderApp({ plan: 'lifetime', ...scenario });
@@ -49,4 +54,26 @@ it('does not offer that on iOS', async () => {
   await waitForText('Failed');
 
   expect(screen.queryByText('Record as not supported')).toBeNull();
+});
+
+it('gives the full 15 s again after a hardware error', async () => {
+  const { user, services } = await renderApp({ plan: 'lifetime' });
+  jest.spyOn(services.proximity, 'startMonitoring').mockImplementationOnce(async (_, signal) => {
+    await delay(5000, signal);
+    throw new Error('startProximityMonitoring timed out');
+  });
+  await startHardwareTest(user, 'Proximity');
+
+  await pressButton(user, 'Retry');
+  await advanceTime(0);
+
+  expect(screen.getByText('15 s')).toBeOnTheScreen();
+});
+
+it('tells a screen reader on iOS that the screen will go dark', async () => {
+  const { user, phone } = await renderApp({ plan: 'lifetime', platform: 'ios' });
+
+  await openHardwareTest(user, 'Proximity');
+
+  expect(phone.get().announcements.at(-1)).toContain('The screen will go dark');
 });

@@ -113,3 +113,21 @@ it('re-renders one cell, and not the grid, for a new touch', async () => {
   expect(renderCell.mock.calls.map(([{ cellIndex }]) => cellIndex)).toEqual([42]);
   expect(renderGrid).not.toHaveBeenCalled();
 });
+
+it('skips instead of failing when a screen reader takes the grid’s touches', async () => {
+  const app = await openGrid();
+  await app.updatePhone({ isScreenReaderEnabled: true });
+
+  await pressButton(app.user, 'Can’t finish');
+
+  expect(await waitForSavedResult(app)).toMatchObject({ status: 'skipped', reason: 'user' });
+});
+
+it('announces each colour', async () => {
+  const { user, phone } = await renderApp();
+  await startHardwareTest(user, 'Screen');
+
+  await pressButton(user, 'Next colour');
+
+  expect(phone.get().announcements.at(-1)).toBe('Green, 2 of 5');
+});

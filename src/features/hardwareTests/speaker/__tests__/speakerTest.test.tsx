@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Scenario } from '../../../../../dev/prepareScenario';
-import { pressButton, waitForText } from '../../../../../test-support/interactions';
+import { pressButton, waitForText, waitUntil } from '../../../../../test-support/interactions';
 import { advanceTime, renderApp } from '../../../../../test-support/renderApp';
 import {
   openHardwareTest,
@@ -136,4 +136,48 @@ it('waits for a screen reader to stop speaking before it plays', async () => {
   await advanceTime(3000);
 
   expect(phone.get().playedClips).toEqual([]);
+});
+
+it('does not carry the second tap of a double tap into the next try', async () => {
+  const app = await startSpeakerTest();
+  await typeWrongDigits(app);
+
+  await typeDigits(app.user, ['5']);
+
+  expect(screen.getByLabelText('Typed digits: none')).toBeOnTheScreen();
+});
+
+it('tells a screen reader that headphones stopped the test', async () => {
+  const { phone, updatePhone } = await startSpeakerTest();
+
+  await updatePhone({ isHeadsetConnected: true });
+  await advanceTime(600);
+
+  expect(phone.get().announcements.at(-1)).toMatch(/^Headphones are connected/);
+});
+
+it('tells a screen reader to turn the volume up', async () => {
+  const { user, phone } = await startSpeakerTest({ volume: 0.1 });
+
+  await pressButton(user, 'I can’t hear it');
+
+  expect(phone.get().announcements.at(-1)).toBe('Turn the volume up');
+});
+
+it('announces nothing until the digits have been played', async () => {
+  const { phone } = await startSpeakerTest({ isScreenReaderEnabled: true });
+  await waitUntil(() => phone.get().heldResources.includes('player'));
+  const { announcements } = phone.get();
+
+  await advanceTime(3000);
+
+  expect(phone.get()).toMatchObject({ announcements, heldResources: ['wakeLock', 'player'] });
+});
+
+it('prompts a screen reader user once the digits have been played', async () => {
+  const app = await startSpeakerTest({ isScreenReaderEnabled: true });
+
+  await waitForSpokenDigits(app);
+
+  expect(app.phone.get().announcements.at(-1)).toBe('Type the digits');
 });

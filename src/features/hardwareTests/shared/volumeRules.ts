@@ -1,16 +1,7 @@
-import { DIGITS, type AudioRoute, type Digit } from '../../../services/audioService';
+import type { AudioRoute } from '../../../services/audioService';
 import type { RouteWarning } from '../hardwareTest';
 
-export const DIGIT_COUNT = 3;
-
 const MIN_VOLUME_PERCENT = 30;
-
-export function createRandomDigits(): Digit[] {
-  return Array.from(
-    { length: DIGIT_COUNT },
-    () => DIGITS[Math.floor(Math.random() * DIGITS.length)] ?? '0',
-  );
-}
 
 export function getVolumePercent({ volume }: AudioRoute): number | undefined {
   return volume === null ? undefined : Math.round(volume * 100);
@@ -20,18 +11,7 @@ export function isVolumeLow(volumePercent: number | undefined): volumePercent is
   return volumePercent !== undefined && volumePercent < MIN_VOLUME_PERCENT;
 }
 
-export function getSpeakerWarning(route: AudioRoute): RouteWarning | null {
-  if (route.isOutputExternal) {
-    return {
-      isBlocking: true,
-      notice: {
-        icon: 'headset',
-        tone: 'warning',
-        title: 'Headphones are connected',
-        body: 'Disconnect headphones and other speakers, so that the sound comes from the phone.',
-      },
-    };
-  }
+export function getVolumeWarning(route: AudioRoute): RouteWarning | null {
   const volumePercent = getVolumePercent(route);
   if (!isVolumeLow(volumePercent)) return null;
   return {
