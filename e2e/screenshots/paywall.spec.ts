@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import type { Scenario } from '../../dev/prepareScenario';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/utils/dates';
-import { openApp, tapButton, updatePhone, updateStore } from '../support/app';
+import { openApp, openTab, tapButton, updatePhone, updateStore } from '../support/app';
 import { captureState } from '../support/captureState';
 
 async function openPaywall(page: Page, overrides: Scenario = {}) {
@@ -66,4 +66,7 @@ test('subscription paused', async ({ page }) => {
   await updatePhone(page, { clockOffsetMs: 8 * MS_PER_DAY });
   await tapButton(page, /Run full check/);
   await captureState(page, 'paywall-paused');
+  await tapButton(page, 'Close');
+  await openTab(page, 'Tests');
+  await captureState(page, 'tests-paused');
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { createSingleTestRequest } from '../domain/run';
 import { TEST_IDS } from '../domain/testDefinitions';
+import { ProPausedNotice } from '../features/pro/ProPausedNotice';
 import { QuotaCard } from '../features/testList/QuotaCard';
 import { TestRow } from '../features/testList/TestRow';
 import { useStartRun } from '../features/testRunner/useStartRun';
@@ -18,6 +19,7 @@ export function TestsScreen() {
   const runsLeft = useAppSelector(selectRunsLeft);
   return (
     <Page isAboveTabBar>
+      <ProPausedNotice />
       {!isPro && (
         <QuotaCard
           runsLeft={runsLeft}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Entitlement } from '../../domain/entitlement';
-import { FREE_RUNS_PER_DAY } from '../../domain/quota';
 import { selectEntitlement, selectProStatus, selectRunsLeft } from '../../store/access/accessSlice';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
@@ -11,7 +10,7 @@ import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { formatDate, toZonedTime } from '../../utils/dates';
 import { ProPausedNotice } from '../pro/ProPausedNotice';
-import { PLAN_NAMES } from '../pro/proWording';
+import { formatRunsLeft, PLAN_NAMES } from '../pro/proWording';
 
 function describePlan({ plan, expiresAt }: Entitlement): string {
   if (plan === null || plan === 'lifetime' || expiresAt === null) return 'Lifetime · never expires';
@@ -35,9 +34,7 @@ export function ProStatusCard({ onUpgrade }: Props) {
           <View style={styles.labels}>
             <AppText variant="heading">{isPro ? 'Onceover Pro' : 'Free version'}</AppText>
             <AppText variant="caption" tone="neutral">
-              {isPro
-                ? describePlan(entitlement)
-                : `${runsLeft} of ${FREE_RUNS_PER_DAY} runs left today`}
+              {isPro ? describePlan(entitlement) : formatRunsLeft(runsLeft)}
             </AppText>
           </View>
         </View>

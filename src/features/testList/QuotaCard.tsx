@@ -7,6 +7,7 @@ import { Card } from '../../ui/Card';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { SplitRow } from '../../ui/SplitRow';
 import { TextButton } from '../../ui/TextButton';
+import { formatRunsLeft } from '../pro/proWording';
 
 type Props = { runsLeft: number; onUpgrade: () => void };
 
@@ -18,7 +19,7 @@ export function QuotaCard({ runsLeft, onUpgrade }: Props) {
     <Card style={styles.card}>
       <SplitRow style={styles.heading}>
         <AppText variant="strong" style={styles.title}>
-          {runsLeft} of {FREE_RUNS_PER_DAY} runs left today
+          {formatRunsLeft(runsLeft)}
         </AppText>
         <TextButton label="Go Pro" onPress={onUpgrade} />
       </SplitRow>

@@ -2,7 +2,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { buildReport } from '../../../../dev/sampleReports';
 import { openTab } from '../../../../test-support/interactions';
+import { OFFLINE_STORE, shiftClockInBackground } from '../../../../test-support/proSteps';
 import { renderApp } from '../../../../test-support/renderApp';
+import { MS_PER_DAY } from '../../../utils/dates';
 
 const getRow = (title: string) => within(screen.getByRole('button', { name: title }));
 
@@ -42,4 +44,13 @@ it('shows no quota to a Pro user', async () => {
   await openTab(user, 'Tests');
 
   expect(screen.queryByText(/runs left today/)).toBeNull();
+});
+
+it('tells a subscriber why the Pro tests are locked', async () => {
+  const app = await renderApp({ plan: 'yearly', store: OFFLINE_STORE });
+  await shiftClockInBackground(app, 8 * MS_PER_DAY);
+
+  await openTab(app.user, 'Tests');
+
+  expect(screen.getByText('Pro is paused')).toBeOnTheScreen();
 });
