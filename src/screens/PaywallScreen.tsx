@@ -32,7 +32,11 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   }
 
   return (
-    <View onAccessibilityEscape={handleClose} style={[styles.screen, { paddingTop: insets.top }]}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={handleClose}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <View style={styles.header}>
         <GlyphButton icon="close" label="Close" onPress={handleClose} />
       </View>
