@@ -1,16 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { TEST_IDS } from '../../src/domain/testDefinitions';
 import { openApp, openTab, tapButton, updateStore } from '../support/app';
-import { fillGrid, passColors, passTest } from '../support/runner';
-
-async function passScreenTest(page: Page) {
-  await tapButton(page, 'Start');
-  await passColors(page);
-  // Chromium drops the last touchmove of a stroke, so the bottom right cell gets a tap.
-  await page.getByLabel('Touch grid').tap({ position: { x: 380, y: 830 } });
-  await fillGrid(page);
-}
+import { passTest } from '../support/runner';
 
 test('a new user buys Pro, completes a full check and keeps Pro offline', async ({ page }) => {
   await openApp(page, 'fresh-install');
@@ -19,8 +11,7 @@ test('a new user buys Pro, completes a full check and keeps Pro offline', async 
 
   await page.getByRole('radio', { name: /Lifetime, \$29\.99/ }).tap();
   await tapButton(page, 'Buy');
-  await passScreenTest(page);
-  for (const testId of TEST_IDS.slice(1)) await passTest(page, testId);
+  for (const testId of TEST_IDS) await passTest(page, testId);
   await expect(page.getByRole('img', { name: '8 of 8 passed' })).toBeVisible();
 
   await updateStore(page, { behavior: 'unavailable' });
