@@ -10,6 +10,9 @@ import { GlyphButton } from '../../ui/GlyphButton';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { STATUS_PILLS } from '../results/resultAppearance';
 
+// Any larger, and the title and the position would not fit on one line of a narrow phone.
+const MAX_TEXT_SCALE = 1.5;
+
 type Props = { run: Run; testId: TestId; isShowingResult: boolean; onClose: () => void };
 
 export function RunnerHeader({ run, testId, isShowingResult, onClose }: Props) {
@@ -29,12 +32,17 @@ export function RunnerHeader({ run, testId, isShowingResult, onClose }: Props) {
         <View style={[styles.side, styles.closeSide]}>
           <GlyphButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <AppText role="heading" variant="strong" isCentered>
+        <AppText role="heading" variant="strong" isCentered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {TEST_DEFINITIONS[testId].title}
         </AppText>
         <View style={styles.side}>
           {hasSeveralTests && (
-            <AppText variant="caption" tone="neutral" style={styles.position}>
+            <AppText
+              variant="caption"
+              tone="neutral"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              style={styles.position}
+            >
               {plannedTestIds.indexOf(testId) + 1} of {plannedTestIds.length}
             </AppText>
           )}
