@@ -7,9 +7,11 @@ import type { TestStepController } from './useTestStep';
 type Props = { step: TestStepController; hint: string | undefined };
 
 export function ErrorStep({ step, hint }: Props) {
+  // Starting again restores the time that the error used, but would discard a partial answer.
+  const handleRetry = step.hasPartialVerdict() ? step.resumeTest : step.startTest;
   return (
     <StepPage
-      actions={<Button label="Retry" isBusy={step.isPreparing} onPress={step.startTest} />}
+      actions={<Button label="Retry" isBusy={step.isPreparing} onPress={handleRetry} />}
       onSkip={() => step.skipTest(null)}
     >
       <MessageBlock

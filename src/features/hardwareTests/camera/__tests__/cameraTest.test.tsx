@@ -106,3 +106,17 @@ it('announces a camera that did not start', async () => {
 
   expect(phone.get().announcements.at(-1)).toBe('Back camera did not start');
 });
+
+it('keeps a failed back camera through a hardware error and its retry', async () => {
+  const app = await startCameraTest();
+  await pressButton(app.user, 'Fail');
+  await app.updatePhone({ lifecycleState: 'background' });
+  await app.updatePhone({ lifecycleState: 'active' });
+  jest.spyOn(app.services.camera, 'getCapabilities').mockRejectedValue(new Error('Timed out'));
+  await pressButton(app.user, 'Resume');
+
+  await pressButton(app.user, 'Retry');
+  await pressButton(app.user, 'Skip this test');
+
+  expect(await waitForSavedResult(app)).toMatchObject({ status: 'failed' });
+});
