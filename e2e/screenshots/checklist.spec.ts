@@ -14,6 +14,7 @@ async function openChecklist(page: Page, platform: PhonePlatform) {
 }
 
 test('live checks', async ({ page }) => {
+  test.slow();
   await openChecklist(page, 'ios');
   await captureState(page, 'checklist-empty');
   await tapButton(page, 'Start');

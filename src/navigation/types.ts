@@ -9,7 +9,7 @@ import type { RunRequest } from '../domain/run';
 import type { RunRestriction } from '../domain/runAccess';
 import type { TestId } from '../domain/testDefinitions';
 
-export type PaywallReason = RunRestriction | 'report_limit' | 'upgrade';
+type PaywallReason = RunRestriction | 'report_limit' | 'upgrade';
 
 export type TabRoutes = {
   Dashboard: undefined;

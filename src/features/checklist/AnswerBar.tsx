@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ChecklistAnswer } from '../../domain/checklist';
 import { spacing } from '../../theme/tokens';
@@ -6,6 +6,9 @@ import { Button } from '../../ui/Button';
 import { TextButton } from '../../ui/TextButton';
 import { DoubleTapGuard } from '../hardwareTests/shared/DoubleTapGuard';
 import { ANSWER_PILLS } from './checklistWording';
+
+// Above this the icons would push the two buttons onto separate lines on a narrow phone.
+const MAX_ICON_FONT_SCALE = 1.3;
 
 const BUTTONS = [
   { status: 'problem', variant: 'danger' },
@@ -18,6 +21,7 @@ type Props = {
 };
 
 export function AnswerBar({ onAnswer }: Props) {
+  const hasIcons = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   return (
     <DoubleTapGuard style={styles.bar}>
       <View style={styles.buttons}>
@@ -25,9 +29,9 @@ export function AnswerBar({ onAnswer }: Props) {
           <Button
             key={status}
             variant={variant}
-            icon={ANSWER_PILLS[status].icon}
+            icon={hasIcons ? ANSWER_PILLS[status].icon : undefined}
             label={ANSWER_PILLS[status].label}
-            style={styles.button}
+            style={hasIcons ? styles.equalButton : styles.fittedButton}
             onPress={() => onAnswer({ source: 'tester', status })}
           />
         ))}
@@ -40,5 +44,6 @@ export function AnswerBar({ onAnswer }: Props) {
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  equalButton: { flexGrow: 1, minWidth: '45%' },
+  fittedButton: { flexGrow: 1 },
 });

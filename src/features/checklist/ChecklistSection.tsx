@@ -19,9 +19,7 @@ export function ChecklistLink({ report }: Props) {
       <ItemRow
         title={CHECKLIST_TITLE}
         subtitle={
-          report.checklist
-            ? formatChecklistCounts(report)
-            : 'Buying or selling? Check locks, battery and more.'
+          report.checklist ? formatChecklistCounts(report) : 'Locks, battery, buttons and more'
         }
         leading={<IconTile icon="clipboard-outline" />}
         onPress={() => openScreen('Checklist', { reportId: report.id })}

@@ -32,6 +32,7 @@ export function ChecklistStep({ report, itemId, onNext }: Props) {
   const description = descriptions[itemIndex];
   if (!description) throw new Error(`No checklist item ${itemId} on ${report.snapshot.platform}`);
   const { item, answer, pill } = description;
+  const position = `${itemIndex + 1} of ${descriptions.length}`;
 
   function saveAnswer(nextAnswer: ChecklistAnswer | null) {
     if (!nextAnswer && !answer) return;
@@ -62,7 +63,8 @@ export function ChecklistStep({ report, itemId, onNext }: Props) {
         />
         <SplitRow style={styles.caption}>
           <AppText variant="caption" tone="neutral">
-            {itemIndex + 1} of {descriptions.length}: {item.title}
+            {/* A look-up has its title as the headline. */}
+            {item.kind === 'live' ? `${position}: ${item.title}` : position}
           </AppText>
           {answer && <Pill {...pill} />}
         </SplitRow>

@@ -67,7 +67,7 @@ export function LiveCheckStep({ description, onAnswer, onNext }: Props) {
       {item.id === 'charging' && <ChargingCheck onMeasured={handleMeasured} />}
       {item.id === 'volumeButtons' && <VolumeCheck onMeasured={handleMeasured} />}
       {item.id === 'multiTouch' && (
-        <Headline title="Use two fingers" body="Put both on the pad together, then lift them." />
+        <Headline title="Use two fingers" body="Touch the pad with both, then let go." />
       )}
     </Page>
   );

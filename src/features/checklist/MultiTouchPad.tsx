@@ -1,16 +1,17 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { radius } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/usePalette';
 import { AppText } from '../../ui/AppText';
+import { useIllustrationScale } from '../../ui/useIllustrationScale';
 import { formatCount } from '../../utils/text';
 
 // System gestures may take three fingers.
 const MIN_FINGER_COUNT = 2;
 // Wider than a fingertip, so that it shows around the finger.
 const RING_DIAMETER = 92;
-const WINDOW_HEIGHT_RATIO = 0.32;
+const MAX_HEIGHT = 264;
 
 type Props = { onMeasured: () => void };
 
@@ -18,7 +19,7 @@ type Props = { onMeasured: () => void };
 export function MultiTouchPad({ onMeasured }: Props) {
   const styles = useStyles();
   const palette = usePalette();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const height = MAX_HEIGHT * useIllustrationScale();
   const [fingers, setFingers] = useState<{ left: number; top: number }[]>([]);
   const hasSeenMultiTouchRef = useRef(false);
   const tone = fingers.length >= MIN_FINGER_COUNT ? 'success' : 'accent';
@@ -53,7 +54,9 @@ export function MultiTouchPad({ onMeasured }: Props) {
       {/* A touch on a child would report its location relative to that child. */}
       <View style={styles.overlay}>
         <AppText variant="strong" tone={fingers.length === 0 ? 'neutral' : tone} isCentered>
-          {fingers.length === 0 ? 'Touch here' : formatCount(fingers.length, 'finger')}
+          {fingers.length === 0
+            ? 'Touch here with two fingers'
+            : formatCount(fingers.length, 'finger')}
         </AppText>
         {fingers.map((position, index) => (
           <View key={index} style={[styles.ring, colors, position]} />

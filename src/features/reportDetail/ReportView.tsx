@@ -47,12 +47,14 @@ export function ReportView({ report }: Props) {
         <SummaryCard report={report} onEditTitle={() => setEditedField(createTitleField(report))}>
           <ReportActions report={report} />
         </SummaryCard>
-        <ChecklistLink report={report} />
+        {/* A buyer runs the full check, whose results would push the link far down. */}
+        {report.kind === 'full' && <ChecklistLink report={report} />}
         <RelatedReportsSection report={report} />
         <ResultsSection
           report={report}
           onEditNote={(testId) => setEditedField(createResultNoteField(report, testId))}
         />
+        {report.kind !== 'full' && <ChecklistLink report={report} />}
         <ChecklistSection report={report} />
         <NoteSection note={report.note} onEdit={() => setEditedField(createNoteField(report))} />
         <SnapshotSection report={report} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Report } from '../../domain/report';
 import { summarizeReport } from '../../domain/reportSummary';
@@ -14,6 +14,8 @@ import { formatOverall } from '../results/resultAppearance';
 import { ResultRing } from '../results/ResultRing';
 
 const RING_SIZE = 96;
+// Below this width, scaled with the text, the text moves under the ring.
+const MIN_TEXT_WIDTH = 120;
 
 type Props = {
   report: Report;
@@ -23,12 +25,13 @@ type Props = {
 };
 
 export function SummaryCard({ report, onEditTitle, children }: Props) {
+  const { fontScale } = useWindowDimensions();
   const summary = summarizeReport(report);
   return (
     <Card>
       <View style={styles.summary}>
         <ResultRing report={report} size={RING_SIZE} />
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Touchable
             aria-label={`${formatOverall(summary)}. ${report.title}, edit title`}
             onPress={onEditTitle}
@@ -53,8 +56,8 @@ export function SummaryCard({ report, onEditTitle, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  text: { flexGrow: 1, flexShrink: 1 },
   titleButton: { gap: spacing.xs, marginBottom: spacing.xs },
   pillRow: {
     flexDirection: 'row',
