@@ -26,9 +26,10 @@ test('live, with proximity off and on', async ({ page }) => {
 
 test('waiting, then no readings', async ({ page }) => {
   await page.clock.install();
-  await openApp(page, 'fresh-install', { platform: 'android', hardwareBehavior: 'hanging' });
+  await openApp(page, 'fresh-install', { platform: 'android' });
   await page.clock.pauseAt(Date.now() + 60_000);
   await tapButton(page, /Sensors/);
+  await updatePhone(page, { hasAccelerometer: false, hasGyroscope: false });
   await page.clock.runFor(500);
   await captureState(page, 'sensors-waiting');
 

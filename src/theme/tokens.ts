@@ -26,6 +26,9 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** Keeps a long word beside an icon tile on one line on a narrow phone. */
+export const MAX_ROW_TITLE_SCALE = 1.5;
+
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 

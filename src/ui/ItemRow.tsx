@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { MAX_ROW_TITLE_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SplitRow } from './SplitRow';
@@ -9,8 +9,6 @@ import { Touchable } from './Touchable';
 
 // Below this width the trailing element moves to its own line.
 const MIN_LABELS_WIDTH = 96;
-// Keeps a long word on one line on a narrow phone.
-const MAX_TITLE_SCALE = 1.6;
 
 type Props = {
   title: string;
@@ -28,7 +26,7 @@ export function ItemRow({ title, subtitle, leading, trailing, onPress }: Props) 
       {leading}
       <SplitRow style={styles.content}>
         <View style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}>
-          <AppText variant="strong" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          <AppText variant="strong" maxFontSizeMultiplier={MAX_ROW_TITLE_SCALE}>
             {title}
           </AppText>
           {subtitle !== undefined && (

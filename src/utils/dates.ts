@@ -12,7 +12,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (time: ZonedTime)
 }
 
 /** Returns a Date whose UTC fields equal the local fields of `time`. */
-export function toWallClockDate({ createdAt, utcOffsetMinutes }: ZonedTime): Date {
+function toWallClockDate({ createdAt, utcOffsetMinutes }: ZonedTime): Date {
   return new Date(Date.parse(createdAt) + utcOffsetMinutes * MS_PER_MINUTE);
 }
 

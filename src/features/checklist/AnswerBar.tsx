@@ -4,7 +4,7 @@ import type { ChecklistAnswer } from '../../domain/checklist';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { TextButton } from '../../ui/TextButton';
-import { DoubleTapGuard } from '../hardwareTests/shared/DoubleTapGuard';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ANSWER_PILLS } from './checklistWording';
 
 // Above this the icons would push the two buttons onto separate lines on a narrow phone.

@@ -17,7 +17,7 @@ import { Touchable } from '../../ui/Touchable';
 import { formatRecentDate } from '../../utils/dates';
 import { UNAVAILABLE } from '../results/deviceWording';
 import { formatCounts } from '../results/reportWording';
-import { OVERALL_PILLS } from '../results/resultAppearance';
+import { OverallPills } from '../results/OverallPills';
 import { ResultStrip } from '../results/ResultStrip';
 import { Skeleton } from './Skeleton';
 
@@ -64,7 +64,7 @@ export function LastReportCard({ onOpenReport }: Props) {
       <Card>
         <SplitRow>
           {title}
-          <Pill {...OVERALL_PILLS[summary.overall]} />
+          <OverallPills summary={summary} />
         </SplitRow>
         <ResultStrip statusByTestId={summary.statusByTestId} />
         <SplitRow>

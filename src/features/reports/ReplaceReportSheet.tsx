@@ -8,7 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
-import { DoubleTapGuard } from '../hardwareTests/shared/DoubleTapGuard';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ReportCard } from './ReportCard';
 
 type Props = { onConfirm: (deletedReportId: string) => void; onClose: () => void };

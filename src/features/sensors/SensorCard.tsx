@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { MAX_ROW_TITLE_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -10,9 +10,6 @@ import { IconTile } from '../../ui/IconTile';
 import { Pill, type PillProps } from '../../ui/Pill';
 import { SplitRow } from '../../ui/SplitRow';
 import type { SensorStatus } from './useSensor';
-
-// Any larger, and "Accelerometer" would break mid-word on a narrow phone.
-const MAX_TITLE_SCALE = 1.6;
 
 type CardStatus = SensorStatus | 'off';
 
@@ -59,7 +56,11 @@ export function SensorCard({
         <IconTile icon={icon} tone={status === 'missing' ? 'neutral' : 'accent'} />
         <View style={styles.labels}>
           <SplitRow>
-            <AppText variant="strong" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
+            <AppText
+              variant="strong"
+              maxFontSizeMultiplier={MAX_ROW_TITLE_SCALE}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <Pill {...STATUS_PILLS[status]} />

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '../../theme/tokens';
+import { MAX_ROW_TITLE_SCALE, spacing, type Tone } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
@@ -39,7 +39,7 @@ export function ActionRow({
     >
       <IconTile icon={icon} tone={tone} />
       <View style={styles.labels}>
-        <AppText variant="strong" tone={tone}>
+        <AppText variant="strong" tone={tone} maxFontSizeMultiplier={MAX_ROW_TITLE_SCALE}>
           {label}
         </AppText>
         {caption !== undefined && (

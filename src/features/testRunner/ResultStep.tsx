@@ -7,7 +7,7 @@ import { TextButton } from '../../ui/TextButton';
 import { capitalize } from '../../utils/text';
 import { HARDWARE_TESTS } from '../hardwareTests/registry';
 import { StepPage } from '../hardwareTests/shared/StepPage';
-import { useTimeout } from '../hardwareTests/shared/useTimeout';
+import { useTimeout } from '../../ui/useTimeout';
 import { OpenSettingsButton } from '../settings/OpenSettingsButton';
 import { MessageBlock } from './MessageBlock';
 import type { TestStepController } from './useTestStep';

@@ -5,7 +5,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { radius } from '../../../theme/tokens';
 import { createStyleHook, usePalette } from '../../../theme/usePalette';
 import { useCameraStartup } from '../shared/useCameraStartup';
-import { useTimeout } from '../shared/useTimeout';
+import { useTimeout } from '../../../ui/useTimeout';
 
 // iOS reports no readiness after a switch, and shows the previous picture meanwhile.
 const SWITCH_DURATION_MS = 800;

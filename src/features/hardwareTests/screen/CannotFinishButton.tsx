@@ -5,7 +5,7 @@ import { radius } from '../../../theme/tokens';
 import { createStyleHook } from '../../../theme/usePalette';
 import { AppText } from '../../../ui/AppText';
 import { Touchable } from '../../../ui/Touchable';
-import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { DoubleTapGuard } from '../../../ui/DoubleTapGuard';
 import { findResponsiveSpan, getSpanStyle, type CellSpan } from './gridGeometry';
 import type { GridStore } from './gridStore';
 

@@ -9,7 +9,7 @@ import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
 import { TextButton } from '../../../ui/TextButton';
 import { capitalize } from '../../../utils/text';
-import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { DoubleTapGuard } from '../../../ui/DoubleTapGuard';
 import { LinkRow } from '../shared/LinkRow';
 
 // The controls move so that every subpixel is seen both lit and dark: white uncovers what red,

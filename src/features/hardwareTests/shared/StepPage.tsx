@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 import { Page } from '../../../ui/Page';
 import { TextButton } from '../../../ui/TextButton';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard } from '../../../ui/DoubleTapGuard';
 
 type Props = {
   children: ReactNode;

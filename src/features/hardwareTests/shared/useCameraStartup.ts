@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useTimeout } from './useTimeout';
+import { useTimeout } from '../../../ui/useTimeout';
 
 const STARTUP_TIMEOUT_MS = 8000;
 

@@ -8,7 +8,7 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/Touchable';
 import { useIllustrationScale } from '../../../ui/useIllustrationScale';
-import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { DoubleTapGuard } from '../../../ui/DoubleTapGuard';
 
 const DIGIT_ROWS: Digit[][] = [
   ['1', '2', '3'],
