@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createTextScaleCss } from './createTextScaleCss';
+import { findFaultyControls } from './findFaultyControls';
 
 const REGULAR_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
@@ -39,7 +40,7 @@ async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
   }).toPass();
 }
 
-/** Saves the current state in both themes at two sizes, and at 200% text, under screenshots/. */
+/** Saves every variant of the current state under screenshots/, and checks its controls. */
 export async function captureState(page: Page, stateName: string) {
   const session = await page.context().newCDPSession(page);
   for (const { name, phone, colorScheme, fontScale } of VARIANTS) {
@@ -52,6 +53,7 @@ export async function captureState(page: Page, stateName: string) {
       path: `screenshots/${name}/${stateName}.png`,
       style: (await page.evaluate(createTextScaleCss, fontScale)) + HIDE_REFRESH_INDICATOR,
     });
+    expect.soft(await page.evaluate(findFaultyControls), `${name}/${stateName}`).toEqual([]);
   }
 }
 

@@ -127,10 +127,10 @@ describe('getRoute', () => {
       expect(await getRoute()).toMatchObject({ isOutputExternal: false, isInputExternal: false });
     });
 
-    it('reports Bluetooth earbuds as external output only', async () => {
+    it('reports Bluetooth earbuds as a headset', async () => {
       phone.audioRoute = { outputTypes: [1, 2, 7, 8], inputTypes: [7, 15] };
 
-      expect(await getRoute()).toMatchObject({ isOutputExternal: true, isInputExternal: false });
+      expect(await getRoute()).toMatchObject({ isOutputExternal: true, isInputExternal: true });
     });
   });
 });

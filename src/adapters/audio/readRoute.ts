@@ -8,8 +8,9 @@ import { withTimeout } from '../nativeCall';
 const IOS_BUILT_IN_PORTS = ['Speaker', 'Receiver', 'MicrophoneBuiltIn'];
 const IOS_OUTPUT_ONLY_PORTS = ['AirPlay', 'HDMIOutput', 'LineOut'];
 
-// AudioDeviceInfo.TYPE_* values. BLUETOOTH_SCO (7) is left out: it carries calls only, and a
-// smartwatch keeps it listed while media and recording still use the phone.
+// AudioDeviceInfo.TYPE_* values. BLUETOOTH_SCO alone is not a headset: it carries calls only, and
+// a smartwatch keeps it listed while media and recording still use the phone.
+const ANDROID_BLUETOOTH_SCO_TYPE = 7;
 const ANDROID_EXTERNAL_INPUT_TYPES = {
   WIRED_HEADSET: 3,
   USB_DEVICE: 11,
@@ -53,10 +54,12 @@ async function readAndroidRoute(): Promise<AudioRoute> {
   const { volume, outputTypes, inputTypes } = await getAndroidDeviceStatus().getAudioRoute();
   const includesAny = (connectedTypes: number[], externalTypes: Record<string, number>) =>
     Object.values(externalTypes).some((type) => connectedTypes.includes(type));
+  const isOutputExternal = includesAny(outputTypes, ANDROID_EXTERNAL_OUTPUT_TYPES);
+  const hasBluetoothHeadset = isOutputExternal && inputTypes.includes(ANDROID_BLUETOOTH_SCO_TYPE);
   return {
     volume,
-    isOutputExternal: includesAny(outputTypes, ANDROID_EXTERNAL_OUTPUT_TYPES),
-    isInputExternal: includesAny(inputTypes, ANDROID_EXTERNAL_INPUT_TYPES),
+    isOutputExternal,
+    isInputExternal: hasBluetoothHeadset || includesAny(inputTypes, ANDROID_EXTERNAL_INPUT_TYPES),
   };
 }
 

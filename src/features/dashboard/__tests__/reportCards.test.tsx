@@ -66,3 +66,11 @@ it('does not claim that there is no report when reports cannot be loaded', async
   expect(screen.getByText('Open Reports to try again.')).toBeOnTheScreen();
   expect(screen.queryByText('None yet')).not.toBeOnTheScreen();
 });
+
+it('shows a checklist problem beside an OK result', async () => {
+  const checklist = { answers: { imei: { source: 'tester', status: 'problem' } } } as const;
+
+  await renderApp({ reports: [buildReport({ checklist })] });
+
+  expect(screen.getByText(/checklist problem/i)).toBeOnTheScreen();
+});
