@@ -72,11 +72,17 @@ export function countAnswers(
 
 type ParsedCapacity = { isValid: true; percent: number | undefined } | { isValid: false };
 
+// The number pad of an Arabic or Persian keyboard types these. Each range starts at a multiple of 16.
+const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
 /** Accepts a whole number with an optional percent sign. Blank text is valid and has no value. */
 export function parseBatteryCapacity(text: string): ParsedCapacity {
   // NFKC maps full-width digits, spaces and percent signs to ASCII.
-  const normalizedText = text.normalize('NFKC').trim();
+  const normalizedText = text
+    .normalize('NFKC')
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+    .trim();
   if (normalizedText === '') return { isValid: true, percent: undefined };
-  const percent = Number(/^(\d+)\s*%?$/.exec(normalizedText)?.[1]);
+  const percent = Number(/^(\d+)\s*[%\u066A]?$/.exec(normalizedText)?.[1]);
   return v.is(capacityPercentSchema, percent) ? { isValid: true, percent } : { isValid: false };
 }

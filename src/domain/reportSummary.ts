@@ -38,6 +38,17 @@ export function summarizeReport(report: Report): ReportSummary {
   };
 }
 
+export function compareNewestFirst(first: ReportSummary, second: ReportSummary): number {
+  return Number(first.createdAt < second.createdAt) - Number(first.createdAt > second.createdAt);
+}
+
+/** Returns a copy of `summaries` with `summary` before the first one that is not newer. */
+export function insertByDate(summaries: ReportSummary[], summary: ReportSummary): ReportSummary[] {
+  const olderIndex = summaries.findIndex((other) => compareNewestFirst(summary, other) <= 0);
+  const index = olderIndex === -1 ? summaries.length : olderIndex;
+  return [...summaries.slice(0, index), summary, ...summaries.slice(index)];
+}
+
 const KINDS = new Set<unknown>(reportSchema.entries.kind.options);
 const OVERALLS = new Set<unknown>(reportSchema.entries.overall.options);
 const STATUSES = new Set<unknown>(testStatusSchema.options);

@@ -2,15 +2,15 @@ import { CompareView } from '../features/compare/CompareView';
 import { ReportLoader } from '../features/reports/ReportLoader';
 import type { StackScreenProps } from '../navigation/types';
 import { useAppSelector } from '../store/hooks';
-import { selectSummaries } from '../store/reports/reportSelectors';
+import { selectAllSummaries } from '../store/reports/reportSelectors';
 
 type Props = StackScreenProps<'Compare'>;
 
 export function CompareScreen({ route }: Props) {
-  const summaries = useAppSelector(selectSummaries);
+  const summaries = useAppSelector(selectAllSummaries);
   return (
     <ReportLoader reportId={route.params.reportId}>
-      {(report) => <CompareView report={report} summaries={summaries ?? []} />}
+      {(report) => <CompareView report={report} summaries={summaries} />}
     </ReportLoader>
   );
 }

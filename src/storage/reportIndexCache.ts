@@ -1,4 +1,9 @@
-import { summarizeReport, type ReportSummary } from '../domain/reportSummary';
+import {
+  compareNewestFirst,
+  insertByDate,
+  summarizeReport,
+  type ReportSummary,
+} from '../domain/reportSummary';
 import type { JsonStore } from './jsonStore';
 import { getReportFile, INDEX_FILE, REPORT_DIRECTORY, type ReportIndex } from './reportFiles';
 
@@ -13,10 +18,6 @@ function filterIndex(index: ReportIndex, isKept: (reportId: string) => boolean):
 
 function countEntries({ summaries, unreadableIds }: ReportIndex): number {
   return summaries.length + unreadableIds.length;
-}
-
-function compareNewestFirst(first: ReportSummary, second: ReportSummary): number {
-  return Number(first.createdAt < second.createdAt) - Number(first.createdAt > second.createdAt);
 }
 
 /** The index in memory and its file. The caller runs one operation at a time. */
@@ -89,10 +90,12 @@ export function createReportIndexCache(jsonStore: JsonStore) {
       await writeIndex(index);
     },
 
-    putEntry: async (summary: ReportSummary) => {
+    /** An existing entry keeps its position. A new one goes first, or by date if `isDelayed`. */
+    putEntry: async (summary: ReportSummary, isDelayed: boolean) => {
       const entryIndex = (await getIndex()).summaries.findIndex(({ id }) => id === summary.id);
       const index = await getIndexWithout(summary.id);
-      index.summaries.splice(Math.max(entryIndex, 0), 0, summary);
+      if (entryIndex === -1 && isDelayed) index.summaries = insertByDate(index.summaries, summary);
+      else index.summaries.splice(Math.max(entryIndex, 0), 0, summary);
       unverifiedIds.delete(summary.id);
       await replaceIndex(index);
     },

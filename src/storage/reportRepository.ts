@@ -21,6 +21,8 @@ export function createReportRepository(jsonStore: JsonStore) {
   const indexCache = createReportIndexCache(jsonStore);
   // Keeps a write that was queued behind a deletion from restoring the report.
   const deletedIds = new Set<string>();
+  // When a save is attempted again, later reports may have been saved in the meantime.
+  const attemptedIds = new Set<string>();
 
   async function isSaved(reportId: string): Promise<boolean> {
     return (await indexCache.getIndex()).summaries.some(({ id }) => id === reportId);
@@ -60,6 +62,8 @@ export function createReportRepository(jsonStore: JsonStore) {
     save: (report: Report, maxCount = Infinity) =>
       enqueue(async (): Promise<SaveOutcome> => {
         if (deletedIds.has(report.id)) return 'deleted';
+        const isDelayed = attemptedIds.has(report.id);
+        attemptedIds.add(report.id);
         const { summaries } = await indexCache.getIndex();
         if (summaries.length >= maxCount && !(await isSaved(report.id))) {
           await writePending({ report, isLimitExempt: false, isFinished: true });
@@ -67,7 +71,7 @@ export function createReportRepository(jsonStore: JsonStore) {
         }
         await indexCache.invalidateEntry(report.id);
         await jsonStore.write(getReportFile(report.id), report);
-        await indexCache.putEntry(summarizeReport(report));
+        await indexCache.putEntry(summarizeReport(report), isDelayed);
         await deleteSupersededPending(report.id);
         return 'saved';
       }),
@@ -84,6 +88,7 @@ export function createReportRepository(jsonStore: JsonStore) {
           } else {
             const result = await jsonStore.read(getPendingFile(reportId)).catch(() => null);
             if (result?.data) records.push(result.data);
+            if (result?.data?.isFinished) attemptedIds.add(reportId);
           }
         }
         const getTimeMs = ({ report }: PendingRecord) => Date.parse(report.createdAt);

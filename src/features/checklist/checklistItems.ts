@@ -20,7 +20,7 @@ const LIVE_CHECKS: LiveCheck[] = [
     id: 'charging',
     title: 'Charging',
     icon: 'flash-outline',
-    observation: 'Unplugged, then charging',
+    observation: 'Unplugged, then charging or full',
   },
   {
     kind: 'live',

@@ -5,7 +5,7 @@ import type { TestId } from '../../domain/testDefinitions';
 import type { TestResult, TestStatus } from '../../domain/testResult';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { readReport } from '../../store/reports/loadThunks';
-import { selectSummaries } from '../../store/reports/reportSelectors';
+import { selectAllSummaries } from '../../store/reports/reportSelectors';
 
 const PAGE_SIZE = 10;
 
@@ -47,13 +47,13 @@ function useResults(testId: TestId, entries: { summary: ReportSummary }[]) {
 
 /** The results of one test, newest first. Report files are read one page at a time. */
 export function useTestHistory(testId: TestId) {
-  const summaries = useAppSelector(selectSummaries);
+  const summaries = useAppSelector(selectAllSummaries);
   const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
 
   const { allEntries, counts } = useMemo(() => {
     const counts = { passed: 0, failed: 0, skipped: 0 };
     const allEntries: Omit<HistoryEntry, 'result'>[] = [];
-    for (const summary of summaries ?? []) {
+    for (const summary of summaries) {
       const status = summary.statusByTestId[testId];
       if (!status) continue;
       counts[status] += 1;

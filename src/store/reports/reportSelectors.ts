@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Report } from '../../domain/report';
-import { summarizeReport, type ReportSummary } from '../../domain/reportSummary';
+import { insertByDate, summarizeReport, type ReportSummary } from '../../domain/reportSummary';
 import type { RootState } from '../createStore';
 import type { SaveProblem, UnsavedReport } from './reportsSlice';
 
@@ -21,6 +21,11 @@ const selectHiddenIds = createSelector(
     new Set(deletions.filter(({ status }) => status !== 'failed').map(({ reportId }) => reportId)),
 );
 
+/** True from the start of a deletion until it is committed, undone or has failed. */
+export function selectIsBeingDeleted(state: RootState, reportId: string): boolean {
+  return selectHiddenIds(state).has(reportId);
+}
+
 /** Saved reports, newest first, without those waiting for deletion; `null` while loading. */
 export const selectSummaries = createSelector(
   [(state: RootState) => state.reports.index, selectHiddenIds, selectUnsavedById],
@@ -38,19 +43,6 @@ export function selectLastFullSummary(state: RootState): ReportSummary | null {
   return selectSummaries(state)?.find(({ kind }) => kind === 'full') ?? null;
 }
 
-export function selectSummary(
-  state: RootState,
-  reportId: string | null,
-): ReportSummary | undefined {
-  return reportId === null ? undefined : selectSummaries(state)?.find(({ id }) => id === reportId);
-}
-
-export const selectRerunSummaries = createSelector(
-  [selectSummaries, (_state: RootState, parentReportId: string) => parentReportId],
-  (summaries, parentReportId): ReportSummary[] =>
-    summaries?.filter((summary) => summary.parentReportId === parentReportId) ?? [],
-);
-
 /** Reports with a save problem, oldest first, without those waiting for deletion. */
 export const selectUnsavedReports = createSelector(
   [selectUnsavedById, selectHiddenIds],
@@ -59,6 +51,31 @@ export const selectUnsavedReports = createSelector(
       (unsaved): unsaved is UnsavedReport & { problem: SaveProblem } =>
         !!unsaved?.problem && !hiddenIds.has(unsaved.report.id),
     ),
+);
+
+/** Every report that can be opened: the saved ones, and new ones with a save problem. */
+export const selectAllSummaries = createSelector(
+  [selectSummaries, selectUnsavedReports],
+  (savedSummaries, unsavedReports): ReportSummary[] =>
+    unsavedReports
+      .filter(({ report }) => !savedSummaries?.some(({ id }) => id === report.id))
+      .map(({ report }) => summarizeReport(report))
+      .reduce(insertByDate, savedSummaries ?? []),
+);
+
+export function selectSummary(
+  state: RootState,
+  reportId: string | null,
+): ReportSummary | undefined {
+  return reportId === null
+    ? undefined
+    : selectAllSummaries(state).find(({ id }) => id === reportId);
+}
+
+export const selectRerunSummaries = createSelector(
+  [selectAllSummaries, (_state: RootState, parentReportId: string) => parentReportId],
+  (summaries, parentReportId): ReportSummary[] =>
+    summaries.filter((summary) => summary.parentReportId === parentReportId),
 );
 
 export function selectUnsaved(state: RootState, reportId: string): UnsavedReport | undefined {

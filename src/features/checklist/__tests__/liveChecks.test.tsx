@@ -24,7 +24,7 @@ describe('charging', () => {
 
     await applyChanges(app, { batteryState: 'unplugged' }, { batteryState: 'charging' });
 
-    expect(screen.getByText('Measured. Unplugged, then charging')).toBeOnTheScreen();
+    expect(screen.getByText('Measured. Unplugged, then charging or full')).toBeOnTheScreen();
     expect(await app.readChecklist()).toEqual({ answers: { charging: MEASURED } });
   });
 

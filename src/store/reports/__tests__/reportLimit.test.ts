@@ -1,3 +1,4 @@
+import { buildWaitingRunFiles } from '../../../../dev/samplePendingFiles';
 import { buildReport } from '../../../../dev/sampleReports';
 import { buildNumberedReports, prepareStore } from '../../../../test-support/reportStore';
 import {
@@ -129,4 +130,24 @@ describe('after a subscription with 40 reports has expired', () => {
 
     expect((await relaunchStore()).getTitles()).toContain('Edited');
   });
+});
+
+it('lists a waiting report below a later one that was saved first', async () => {
+  const { dispatch, getTitles } = await prepareFreeUser(5);
+  const report = buildReport({ title: 'Earlier', ageDays: 0.5 });
+  await dispatch(saveFinishedRun({ report, startedAsPro: false }));
+  await dispatch(saveFinishedRun({ ...laterRun, startedAsPro: true }));
+
+  await dispatch(deleteReportImmediately(oldest.id));
+
+  expect(getTitles()?.slice(0, 3)).toEqual(['Later', 'Earlier', 'Report 4']);
+});
+
+it('lists a waiting report by its date when a launch saves it', async () => {
+  const { getTitles } = await prepareStore({
+    reports: [oldest, laterRun.report],
+    files: buildWaitingRunFiles(buildReport({ title: 'Earlier', ageDays: 3 })),
+  });
+
+  expect(getTitles()).toEqual(['Later', 'Earlier', 'Oldest']);
 });
