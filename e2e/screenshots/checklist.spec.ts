@@ -45,6 +45,19 @@ test('live checks', async ({ page }) => {
   await captureState(page, 'checklist-capacity-error');
 });
 
+test('live checks without a reading', async ({ page }) => {
+  await openChecklist(page, 'ios');
+  await updatePhone(page, { batteryState: 'unknown' });
+  await tapButton(page, 'Start');
+  await page.getByText('No charging state yet').waitFor();
+  await captureState(page, 'checklist-charging-no-reading');
+  await tapAnswer(page, 'Not checked');
+  await updatePhone(page, { hardwareBehavior: 'throwing' });
+  await tapAnswer(page, 'Not checked');
+  await page.getByText('The volume can’t be read').waitFor();
+  await captureState(page, 'checklist-volume-no-reading');
+});
+
 for (const platform of ['ios', 'android'] as const) {
   test(`${platform} look-ups`, async ({ page }) => {
     test.slow();

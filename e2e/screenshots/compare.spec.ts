@@ -100,3 +100,11 @@ test('history of one result', async ({ page }) => {
   await openHistory(page, 'Screen', []);
   await captureState(page, 'history-single');
 });
+
+test('history without a result', async ({ page }) => {
+  const finished = buildReport({ plannedTestIds: ['screen'] });
+  await openReportDetail(page, { ...finished, plannedTestIds: buildReport().plannedTestIds });
+  await page.getByText('Speaker', { exact: true }).last().tap();
+  await page.getByText('No saved results').waitFor();
+  await captureState(page, 'history-empty');
+});

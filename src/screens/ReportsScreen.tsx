@@ -1,24 +1,20 @@
-import { ActivityIndicator } from 'react-native';
-
 import { EmptyReports } from '../features/reports/EmptyReports';
 import { ReportList } from '../features/reports/ReportList';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { restoreReports } from '../store/reports/recoveryThunks';
 import { selectHasLoadFailed, selectSummaries } from '../store/reports/reportSelectors';
-import { usePalette } from '../theme/usePalette';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { Spinner } from '../ui/Spinner';
 
 export function ReportsScreen() {
   const dispatch = useAppDispatch();
-  const palette = usePalette();
   const summaries = useAppSelector(selectSummaries);
   const hasLoadFailed = useAppSelector(selectHasLoadFailed);
 
   function renderEmptyView() {
     if (summaries) return <EmptyReports />;
-    if (!hasLoadFailed)
-      return <ActivityIndicator aria-label="Loading reports" color={palette.textMuted} />;
+    if (!hasLoadFailed) return <Spinner label="Loading reports" />;
     return (
       <Notice
         icon="alert-circle-outline"

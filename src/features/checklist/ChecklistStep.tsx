@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { setAnswer, type ChecklistAnswer, type ChecklistItemId } from '../../domain/checklist';
 import type { Report } from '../../domain/report';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSaveProblem } from '../../store/reports/reportSelectors';
+import { selectHasWriteFailed } from '../../store/reports/reportSelectors';
 import { editReport } from '../../store/reports/saveThunks';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -24,9 +24,7 @@ type Props = {
 /** One item of the checklist, under its position in the list. */
 export function ChecklistStep({ report, itemId, onNext }: Props) {
   const dispatch = useAppDispatch();
-  const hasWriteFailed = useAppSelector(
-    (state) => selectSaveProblem(state, report.id) === 'write_failed',
-  );
+  const hasWriteFailed = useAppSelector((state) => selectHasWriteFailed(state, report.id));
   const descriptions = describeChecklist(report);
   const itemIndex = descriptions.findIndex(({ item }) => item.id === itemId);
   const description = descriptions[itemIndex];

@@ -8,10 +8,11 @@ import { Halo } from '../../ui/Halo';
 import { Headline } from '../../ui/Headline';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
+import { Sheet } from '../../ui/Sheet';
 import { ReportLoader } from '../reports/ReportLoader';
+import { ReportPickerList } from '../reports/ReportPickerList';
 import { ComparisonHeader } from './ComparisonHeader';
 import { ComparisonRows } from './ComparisonRows';
-import { ReportPicker } from './ReportPicker';
 
 const MISSING_PARENT_TITLE = 'The original report is gone';
 
@@ -46,8 +47,8 @@ export function CompareView({ report, summaries }: Props) {
 
   const openPicker = () => setIsPickerOpen(true);
 
-  function handleSelect(reportId: string) {
-    setOtherId(reportId);
+  function handleSelect({ id }: ReportSummary) {
+    setOtherId(id);
     setIsPickerOpen(false);
   }
 
@@ -99,12 +100,9 @@ export function CompareView({ report, summaries }: Props) {
         </ReportLoader>
       )}
       {isPickerOpen && (
-        <ReportPicker
-          summaries={candidates}
-          selectedId={otherId}
-          onSelect={handleSelect}
-          onClose={() => setIsPickerOpen(false)}
-        />
+        <Sheet title="Compare with" isScrollable={false} onClose={() => setIsPickerOpen(false)}>
+          <ReportPickerList summaries={candidates} selectedId={otherId} onSelect={handleSelect} />
+        </Sheet>
       )}
     </>
   );

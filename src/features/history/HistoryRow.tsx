@@ -7,16 +7,17 @@ import { Icon } from '../../ui/Icon';
 import { Pill } from '../../ui/Pill';
 import { SplitRow } from '../../ui/SplitRow';
 import { Touchable } from '../../ui/Touchable';
+import { describeEvidence } from '../results/evidenceWording';
 import { formatDateTime } from '../results/reportWording';
 import { STATUS_PILLS } from '../results/resultAppearance';
-import { describeResult } from '../results/resultWording';
+import { describeMethod } from '../results/resultWording';
 import type { HistoryEntry } from './useTestHistory';
 
 function formatDetail(result: HistoryEntry['result']): string {
   if (result === undefined) return 'Loading…';
   if (result === null) return 'Details can’t be read';
-  const { method, evidenceLines } = describeResult(result);
-  return evidenceLines.length > 0 ? evidenceLines.join('. ') : method;
+  const evidenceLines = describeEvidence(result);
+  return evidenceLines.length > 0 ? evidenceLines.join('. ') : describeMethod(result);
 }
 
 type Props = { entry: HistoryEntry; onPress: () => void };

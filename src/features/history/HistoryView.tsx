@@ -33,7 +33,7 @@ export function HistoryView({ testId }: Props) {
   const [latestEntry] = entries;
   const runButton = (
     <Button
-      label="Run again"
+      label={latestEntry ? 'Run again' : 'Run this test'}
       icon="play"
       onPress={() => startRun(createSingleTestRequest(testId))}
     />

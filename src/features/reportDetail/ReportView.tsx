@@ -1,26 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Report } from '../../domain/report';
-import { useAppSelector } from '../../store/hooks';
-import { selectSaveProblem } from '../../store/reports/reportSelectors';
 import { AppText } from '../../ui/AppText';
-import { Page } from '../../ui/Page';
 import { ChecklistLink, ChecklistSection } from '../checklist/ChecklistSection';
-import { ShareBar } from '../export/ShareBar';
-import { isShareInProgress, useShareReport } from '../export/useShareReport';
-import { SaveProblemNotice } from '../reports/SaveProblemNotice';
 import { DISCLAIMER } from '../results/reportWording';
-import {
-  createNoteField,
-  createResultNoteField,
-  createTitleField,
-  type EditableField,
-} from './editableFields';
+import { createEditableField, type FieldId } from './editableFields';
 import { FieldEditor } from './FieldEditor';
 import { NoteSection } from './NoteSection';
 import { RelatedReportsSection } from './RelatedReportsSection';
 import { ReportActions } from './ReportActions';
+import { ReportPage } from './ReportPage';
 import { ResultsSection } from './ResultsSection';
 import { SnapshotSection } from './SnapshotSection';
 import { SummaryCard } from './SummaryCard';
@@ -29,52 +18,38 @@ import { useDeleteButton } from './useDeleteButton';
 type Props = { report: Report };
 
 export function ReportView({ report }: Props) {
-  const { shareState, shareReport } = useShareReport(report);
-  const [editedField, setEditedField] = useState<EditableField | null>(null);
-  const hasWriteFailed = useAppSelector(
-    (state) => selectSaveProblem(state, report.id) === 'write_failed',
-  );
+  const [editedFieldId, setEditedFieldId] = useState<FieldId | null>(null);
   useDeleteButton(report.id);
 
   return (
-    <View style={[styles.view, isShareInProgress(shareState) && styles.inert]}>
-      <Page
-        // Remounting scrolls to the notice, which an edit further down would leave out of view.
-        key={String(hasWriteFailed)}
-        footer={<ShareBar shareState={shareState} onShare={(format) => void shareReport(format)} />}
-      >
-        <SaveProblemNotice reportId={report.id} />
-        <SummaryCard report={report} onEditTitle={() => setEditedField(createTitleField(report))}>
+    <>
+      <ReportPage report={report}>
+        <SummaryCard report={report} onEditTitle={() => setEditedFieldId('title')}>
           <ReportActions report={report} />
         </SummaryCard>
         {/* A buyer runs the full check, whose results would push the link far down. */}
         {report.kind === 'full' && <ChecklistLink report={report} />}
         <RelatedReportsSection report={report} />
         <ResultsSection
-          report={report}
-          onEditNote={(testId) => setEditedField(createResultNoteField(report, testId))}
+          plannedTestIds={report.plannedTestIds}
+          results={report.results}
+          onEditNote={setEditedFieldId}
         />
         {report.kind !== 'full' && <ChecklistLink report={report} />}
         <ChecklistSection report={report} />
-        <NoteSection note={report.note} onEdit={() => setEditedField(createNoteField(report))} />
-        <SnapshotSection report={report} />
+        <NoteSection note={report.note} onEdit={() => setEditedFieldId('note')} />
+        <SnapshotSection snapshot={report.snapshot} connectivity={report.connectivity} />
         <AppText variant="caption" tone="neutral" isCentered>
           {DISCLAIMER}
         </AppText>
-      </Page>
-      {editedField && (
+      </ReportPage>
+      {editedFieldId && (
         <FieldEditor
           reportId={report.id}
-          field={editedField}
-          onClose={() => setEditedField(null)}
+          field={createEditableField(report, editedFieldId)}
+          onClose={() => setEditedFieldId(null)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  view: { flex: 1 },
-  // iOS cannot present the share sheet while a Sheet is opening.
-  inert: { pointerEvents: 'none' },
-});

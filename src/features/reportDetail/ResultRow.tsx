@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { MAX_ROW_TITLE_SCALE, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
@@ -28,7 +28,9 @@ export function ResultRow({ description, onOpenHistory, onEditNote }: Props) {
         <View style={styles.content}>
           <SplitRow>
             <View style={styles.title}>
-              <AppText variant="strong">{title}</AppText>
+              <AppText variant="strong" maxFontSizeMultiplier={MAX_ROW_TITLE_SCALE}>
+                {title}
+              </AppText>
               <Icon name="chevron-forward" size={16} />
             </View>
             <Pill {...pill} />

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { Report } from '../../domain/report';
 import type { TestId } from '../../domain/testDefinitions';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
@@ -6,15 +8,19 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { describeResults } from '../results/resultWording';
 import { ResultRow } from './ResultRow';
 
-type Props = { report: Report; onEditNote: (testId: TestId) => void };
+type Props = Pick<Report, 'plannedTestIds' | 'results'> & { onEditNote: (testId: TestId) => void };
 
-export function ResultsSection({ report, onEditNote }: Props) {
+export const ResultsSection = memo(function ResultsSection({
+  plannedTestIds,
+  results,
+  onEditNote,
+}: Props) {
   const openScreen = useOpenScreen();
   return (
     <>
       <SectionLabel>Results</SectionLabel>
       <RowGroup>
-        {describeResults(report).map((description) => (
+        {describeResults({ plannedTestIds, results }).map((description) => (
           <ResultRow
             key={description.testId}
             description={description}
@@ -25,4 +31,4 @@ export function ResultsSection({ report, onEditNote }: Props) {
       </RowGroup>
     </>
   );
-}
+});

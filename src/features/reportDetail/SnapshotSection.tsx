@@ -1,20 +1,22 @@
-import type { Report } from '../../domain/report';
+import { memo } from 'react';
+
+import type { RunEnvironment } from '../../domain/run';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { ValueRow } from '../../ui/ValueRow';
 import { describeSnapshot } from '../results/snapshotWording';
 
-type Props = { report: Report };
+type Props = RunEnvironment;
 
-export function SnapshotSection({ report }: Props) {
+export const SnapshotSection = memo(function SnapshotSection({ snapshot, connectivity }: Props) {
   return (
     <>
       <SectionLabel>Phone at the time</SectionLabel>
       <RowGroup>
-        {describeSnapshot(report).map((fact) => (
+        {describeSnapshot({ snapshot, connectivity }).map((fact) => (
           <ValueRow key={fact.label} {...fact} />
         ))}
       </RowGroup>
     </>
   );
-}
+});

@@ -14,6 +14,9 @@ import { formatOverall } from '../results/resultAppearance';
 import { ResultRing } from '../results/ResultRing';
 
 const RING_SIZE = 96;
+const NARROW_RING_SIZE = 80;
+// Below this width the detail lines would wrap beside the ring, so they go under it.
+const NARROW_WINDOW_WIDTH = 360;
 // Below this width, scaled with the text, the text moves under the ring.
 const MIN_TEXT_WIDTH = 120;
 
@@ -25,44 +28,55 @@ type Props = {
 };
 
 export function SummaryCard({ report, onEditTitle, children }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
   const summary = summarizeReport(report);
+  const details = (
+    <View>
+      {[formatDateTime(report), formatScope(report), formatCounts(report)].map((line) => (
+        <AppText key={line} variant="caption" tone="neutral">
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
   return (
     <Card>
       <View style={styles.summary}>
-        <ResultRing report={report} size={RING_SIZE} />
+        <ResultRing report={report} size={isNarrow ? NARROW_RING_SIZE : RING_SIZE} />
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Touchable
             aria-label={`${formatOverall(summary)}. ${report.title}, edit title`}
             onPress={onEditTitle}
             style={styles.titleButton}
           >
-            <View style={styles.pillRow}>
-              <OverallPills summary={summary} />
+            <OverallPills summary={summary} />
+            <View style={styles.titleRow}>
+              <AppText variant="heading" style={styles.title}>
+                {report.title}
+              </AppText>
               <Icon name="create-outline" size={18} />
             </View>
-            <AppText variant="heading">{report.title}</AppText>
           </Touchable>
-          {[formatDateTime(report), formatScope(report), formatCounts(report)].map((line) => (
-            <AppText key={line} variant="caption" tone="neutral">
-              {line}
-            </AppText>
-          ))}
+          {!isNarrow && details}
         </View>
       </View>
+      {isNarrow && details}
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  text: { flexGrow: 1, flexShrink: 1 },
-  titleButton: { gap: spacing.xs, marginBottom: spacing.xs },
-  pillRow: {
+  summary: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-    paddingRight: spacing.xs,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
   },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  titleButton: { gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
 });

@@ -8,6 +8,9 @@ import { TEST_DEFINITIONS, type TestId } from '../../domain/testDefinitions';
 import { MAX_RESULT_NOTE_LENGTH } from '../../domain/testResult';
 import type { DraftField } from '../reports/useFieldDraft';
 
+/** A test id stands for the note of that test's result. */
+export type FieldId = 'title' | 'note' | TestId;
+
 /** One text of a report that the user can change. */
 export type EditableField = DraftField & {
   label: string;
@@ -16,7 +19,7 @@ export type EditableField = DraftField & {
   isMultiline: boolean;
 };
 
-export function createTitleField(report: Report): EditableField {
+function createTitleField(report: Report): EditableField {
   const defaultTitle = getDefaultTitle(report);
   return {
     label: 'Title',
@@ -28,7 +31,7 @@ export function createTitleField(report: Report): EditableField {
   };
 }
 
-export function createNoteField(report: Report): EditableField {
+function createNoteField(report: Report): EditableField {
   return {
     label: 'Report note',
     placeholder: 'Condition, repairs, what’s in the box',
@@ -39,7 +42,7 @@ export function createNoteField(report: Report): EditableField {
   };
 }
 
-export function createResultNoteField(report: Report, testId: TestId): EditableField {
+function createResultNoteField(report: Report, testId: TestId): EditableField {
   return {
     label: `${TEST_DEFINITIONS[testId].title} note`,
     placeholder: 'What did you notice?',
@@ -53,4 +56,10 @@ export function createResultNoteField(report: Report, testId: TestId): EditableF
       ),
     }),
   };
+}
+
+export function createEditableField(report: Report, fieldId: FieldId): EditableField {
+  if (fieldId === 'title') return createTitleField(report);
+  if (fieldId === 'note') return createNoteField(report);
+  return createResultNoteField(report, fieldId);
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ReportSummary } from '../../domain/reportSummary';
 import { useAppSelector } from '../../store/hooks';
@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ReportCard } from './ReportCard';
+import { ReportPickerList } from './ReportPickerList';
 
 type Props = { onConfirm: (deletedReportId: string) => void; onClose: () => void };
 
@@ -41,17 +42,9 @@ export function ReplaceReportSheet({ onConfirm, onClose }: Props) {
   }
   return (
     <Sheet title="Choose a report to delete" onClose={onClose} isScrollable={false}>
-      <FlatList
-        data={summaries}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ReportCard summary={item} onPress={() => setSelection(item)} />}
-        contentContainerStyle={styles.list}
-      />
+      <ReportPickerList summaries={summaries ?? []} onSelect={setSelection} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { gap: spacing.sm },
-  list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});
+const styles = StyleSheet.create({ actions: { gap: spacing.sm } });

@@ -5,7 +5,7 @@ import { formatCounts, KIND_LABELS } from '../results/reportWording';
 import { formatOverall } from '../results/resultAppearance';
 
 /** "Full check", "Vibration test", "Speaker re-run" or "Re-run of 2 tests". */
-function formatScope({ kind, statusByTestId }: ReportSummary): string {
+function formatCardScope({ kind, statusByTestId }: ReportSummary): string {
   const titles = TEST_IDS.filter((id) => statusByTestId[id]).map(
     (id) => TEST_DEFINITIONS[id].title,
   );
@@ -19,7 +19,7 @@ function formatScope({ kind, statusByTestId }: ReportSummary): string {
 
 /** "Full check, 8 Jan, 18:04" */
 export function formatSubtitle(summary: ReportSummary): string {
-  return `${formatScope(summary)}, ${formatDayAndMonth(summary)}, ${formatTime(summary)}`;
+  return `${formatCardScope(summary)}, ${formatDayAndMonth(summary)}, ${formatTime(summary)}`;
 }
 
 export function formatCardLabel(summary: ReportSummary): string {

@@ -30,7 +30,7 @@ export const NOT_RUN_PILL: Required<PillProps> = {
   icon: 'ellipse-outline',
 };
 
-export const OVERALL_PILLS: Record<Overall, Required<PillProps>> = {
+const OVERALL_PILLS: Record<Overall, Required<PillProps>> = {
   ok: { label: 'OK', tone: 'success', icon: 'checkmark' },
   issues: { label: 'Issues found', tone: 'danger', icon: 'alert-circle' },
   incomplete: { label: 'Incomplete', tone: 'warning', icon: 'remove' },

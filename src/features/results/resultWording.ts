@@ -23,7 +23,7 @@ export type ResultDescription = {
   note: string | null;
 };
 
-function describeMethod({ status, reason, failureCode }: TestResult): string {
+export function describeMethod({ status, reason, failureCode }: TestResult): string {
   switch (reason) {
     case 'auto':
       return 'Measured';
@@ -49,7 +49,7 @@ function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${seconds} s` : `${minutes} min ${seconds} s`;
 }
 
-export function describeResult(result: TestResult): ResultDescription {
+function describeResult(result: TestResult): ResultDescription {
   return {
     testId: result.testId,
     title: TEST_DEFINITIONS[result.testId].title,
@@ -76,7 +76,10 @@ function describeMissingResult(testId: TestId): ResultDescription {
 }
 
 /** One description per planned test, including those that a killed run never reached. */
-export function describeResults({ plannedTestIds, results }: Report): ResultDescription[] {
+export function describeResults({
+  plannedTestIds,
+  results,
+}: Pick<Report, 'plannedTestIds' | 'results'>): ResultDescription[] {
   return plannedTestIds.map((testId) => {
     const result = results.find((candidate) => candidate.testId === testId);
     return result ? describeResult(result) : describeMissingResult(testId);

@@ -1,6 +1,6 @@
 import type { ConnectivityState } from '../../domain/connectivityState';
 import type { DeviceSnapshot } from '../../domain/deviceSnapshot';
-import type { Report } from '../../domain/report';
+import type { RunEnvironment } from '../../domain/run';
 import {
   BATTERY_STATE_LABELS,
   formatBatteryLevel,
@@ -12,7 +12,7 @@ import {
 type Fact = { label: string; value: string };
 
 /** The phone at the time of the report. Never includes the Wi-Fi name or the IP address. */
-export function describeSnapshot({ snapshot, connectivity }: Report): Fact[] {
+export function describeSnapshot({ snapshot, connectivity }: RunEnvironment): Fact[] {
   return [
     { label: 'Model', value: snapshot.model ?? UNAVAILABLE },
     { label: 'System', value: snapshot.osVersion ?? UNAVAILABLE },

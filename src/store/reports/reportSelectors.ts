@@ -93,3 +93,7 @@ export function selectReport(state: RootState, reportId: string): Report | undef
 export function selectSaveProblem(state: RootState, reportId: string): SaveProblem | null {
   return selectUnsaved(state, reportId)?.problem ?? null;
 }
+
+export function selectHasWriteFailed(state: RootState, reportId: string): boolean {
+  return selectSaveProblem(state, reportId) === 'write_failed';
+}

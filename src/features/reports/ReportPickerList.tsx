@@ -2,21 +2,20 @@ import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-nativ
 
 import type { ReportSummary } from '../../domain/reportSummary';
 import { spacing } from '../../theme/tokens';
-import { Sheet } from '../../ui/Sheet';
-import { MonthHeading } from '../reports/MonthHeading';
-import { ReportCard } from '../reports/ReportCard';
+import { MonthHeading } from './MonthHeading';
+import { ReportCard } from './ReportCard';
 
 const INITIAL_ROW_COUNT = 7;
 const RENDERED_SCREEN_COUNT = 5;
 
 type Props = {
   summaries: ReportSummary[];
-  selectedId: string | null;
-  onSelect: (reportId: string) => void;
-  onClose: () => void;
+  selectedId?: string | null;
+  onSelect: (summary: ReportSummary) => void;
 };
 
-export function ReportPicker({ summaries, selectedId, onSelect, onClose }: Props) {
+/** The content of a Sheet in which the user chooses a report. */
+export function ReportPickerList({ summaries, selectedId, onSelect }: Props) {
   function renderRow({ item, index }: ListRenderItemInfo<ReportSummary>) {
     return (
       <View style={styles.row}>
@@ -24,22 +23,20 @@ export function ReportPicker({ summaries, selectedId, onSelect, onClose }: Props
         <ReportCard
           summary={item}
           isSelected={item.id === selectedId}
-          onPress={() => onSelect(item.id)}
+          onPress={() => onSelect(item)}
         />
       </View>
     );
   }
 
   return (
-    <Sheet title="Compare with" isScrollable={false} onClose={onClose}>
-      <FlatList
-        data={summaries}
-        keyExtractor={({ id }) => id}
-        renderItem={renderRow}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={RENDERED_SCREEN_COUNT}
-      />
-    </Sheet>
+    <FlatList
+      data={summaries}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
+    />
   );
 }
 
