@@ -23,10 +23,11 @@ export type ResultDescription = {
   note: string | null;
 };
 
-export function describeMethod({ status, reason, failureCode }: TestResult): string {
+export function describeMethod({ testId, status, reason, failureCode }: TestResult): string {
   switch (reason) {
     case 'auto':
-      return 'Measured';
+      // Only the tester can see a dead pixel.
+      return testId === 'screen' ? 'Touch measured, colours by eye' : 'Measured';
     case 'timeout':
       return 'Measured, timed out';
     case 'unsupported':

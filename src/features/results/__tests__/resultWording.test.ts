@@ -14,7 +14,8 @@ const failed = { status: 'failed' } as const;
 const skipped = { status: 'skipped' } as const;
 
 it.each<[TestId, Fields, string]>([
-  ['screen', {}, 'Measured'],
+  ['screen', {}, 'Touch measured, colours by eye'],
+  ['motion', {}, 'Measured'],
   ['vibration', {}, 'Confirmed by tester'],
   ['vibration', failed, 'Reported by tester'],
   ['screen', failed, 'Ended by tester'],
