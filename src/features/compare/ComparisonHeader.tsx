@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Comparison } from '../../domain/comparison';
 import type { Report } from '../../domain/report';
-import { spacing } from '../../theme/tokens';
+import { MAX_ROW_TITLE_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -23,12 +23,18 @@ function ReportSide({ report, onChange }: SideProps) {
       <AppText
         variant="bodyStrong"
         isCentered
+        maxFontSizeMultiplier={MAX_ROW_TITLE_SCALE}
         numberOfLines={MAX_TITLE_LINE_COUNT}
         style={styles.title}
       >
         {report.title}
       </AppText>
-      <AppText variant="caption" tone="neutral" isCentered>
+      <AppText
+        variant="caption"
+        tone="neutral"
+        isCentered
+        maxFontSizeMultiplier={MAX_ROW_TITLE_SCALE}
+      >
         {formatDateTime(report)}
       </AppText>
     </>
@@ -47,7 +53,7 @@ function ReportSide({ report, onChange }: SideProps) {
       style={styles.side}
     >
       {content}
-      <AppText variant="bodyStrong" tone="accent">
+      <AppText variant="bodyStrong" tone="accent" maxFontSizeMultiplier={MAX_ROW_TITLE_SCALE}>
         Change
       </AppText>
     </Touchable>

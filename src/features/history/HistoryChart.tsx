@@ -16,6 +16,8 @@ const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 4;
 const VALUE_LABEL_HEIGHT = 20;
 const MARKER_SIZE = 26;
+// Keeps each date under its end of the timeline on a narrow phone.
+const MAX_DATE_SCALE = 1.4;
 
 type Point = Pick<HistoryEntry, 'summary' | 'status'> & { reading: MetricReading | null };
 
@@ -85,7 +87,12 @@ export function HistoryChart({ testId, entries }: Props) {
       </View>
       <SplitRow style={points.length === 1 && styles.singleDate}>
         {endPoints.map(({ summary }) => (
-          <AppText key={summary.id} variant="caption" tone="neutral">
+          <AppText
+            key={summary.id}
+            variant="caption"
+            tone="neutral"
+            maxFontSizeMultiplier={MAX_DATE_SCALE}
+          >
             {formatDate(summary)}
           </AppText>
         ))}

@@ -50,13 +50,11 @@ export function SummaryCard({ report, onEditTitle, children }: Props) {
             onPress={onEditTitle}
             style={styles.titleButton}
           >
-            <OverallPills summary={summary} />
-            <View style={styles.titleRow}>
-              <AppText variant="heading" style={styles.title}>
-                {report.title}
-              </AppText>
+            <View style={styles.pillRow}>
+              <OverallPills summary={summary} />
               <Icon name="create-outline" size={18} />
             </View>
+            <AppText variant="heading">{report.title}</AppText>
           </Touchable>
           {!isNarrow && details}
         </View>
@@ -77,6 +75,5 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   titleButton: { gap: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
+  pillRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
 });
