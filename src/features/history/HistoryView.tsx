@@ -20,6 +20,8 @@ import { HistoryChart } from './HistoryChart';
 import { HistoryRow } from './HistoryRow';
 import { useTestHistory } from './useTestHistory';
 
+// As many as fit under the chart on a tall phone.
+const INITIAL_ROW_COUNT = 5;
 // In screen heights. The default of 2 would read pages that are far out of view.
 const NEXT_PAGE_THRESHOLD = 0.3;
 
@@ -78,6 +80,7 @@ export function HistoryView({ testId }: Props) {
             onPress={() => openScreen('ReportDetail', { reportId: item.summary.id })}
           />
         )}
+        initialNumToRender={INITIAL_ROW_COUNT}
         onEndReached={showNextPage}
         onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
         ListHeaderComponent={header}
