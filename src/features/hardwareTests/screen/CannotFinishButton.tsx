@@ -10,6 +10,8 @@ import { findResponsiveSpan, getSpanStyle, type CellSpan } from './gridGeometry'
 import type { GridStore } from './gridStore';
 
 const IDLE_DURATION_MS = 2000;
+// The button cannot grow with its text, because it must stay on cells that respond.
+const MAX_WIDE_TEXT_SCALE = 1.3;
 
 /** Returns a span that is known to respond, once no new cell has been touched for a while. */
 function useIdleSpan(grid: GridStore): CellSpan | null {
@@ -37,15 +39,15 @@ export function CannotFinishButton({ grid, onPress }: Props) {
   const styles = useStyles();
   const span = useIdleSpan(grid);
   if (!span) return null;
+  const isWide = span.columnCount > 2;
   return (
     <DoubleTapGuard style={getSpanStyle(span)}>
       <Touchable onPress={onPress} style={styles.button}>
         <AppText
-          variant={span.columnCount > 2 ? 'strong' : 'badge'}
+          variant={isWide ? 'strong' : 'badge'}
+          maxFontSizeMultiplier={isWide ? MAX_WIDE_TEXT_SCALE : 1}
           tone="danger"
           isCentered
-          adjustsFontSizeToFit
-          numberOfLines={2}
         >
           Can’t finish
         </AppText>

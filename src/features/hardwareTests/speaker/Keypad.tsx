@@ -16,6 +16,7 @@ const DIGIT_ROWS: Digit[][] = [
   ['7', '8', '9'],
 ];
 const MAX_KEY_HEIGHT = 56;
+const MAX_KEY_TEXT_SCALE = 1.5;
 
 type KeyProps = { label: string; onPress: () => void; children: ReactNode };
 
@@ -48,7 +49,7 @@ export function Keypad({ onDigit, onDelete, onReplay }: Props) {
       ))}
       <View style={styles.row}>
         <Key label="Replay" onPress={onReplay}>
-          <AppText variant="bodyStrong" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="bodyStrong" tone="accent" maxFontSizeMultiplier={MAX_KEY_TEXT_SCALE}>
             Replay
           </AppText>
         </Key>
