@@ -7,7 +7,7 @@ import { Halo } from '../../ui/Halo';
 import { Headline } from '../../ui/Headline';
 import { Page } from '../../ui/Page';
 import { TextButton } from '../../ui/TextButton';
-import { StepPage } from '../hardwareTests/shared/StepPage';
+import { StepPage } from '../hardwareTests/common/StepPage';
 import { AnswerBar } from './AnswerBar';
 import { ChargingCheck } from './ChargingCheck';
 import { formatItemDetail, type ItemDescription } from './checklistWording';

@@ -1,6 +1,6 @@
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { StepPage } from '../hardwareTests/shared/StepPage';
+import { StepPage } from '../hardwareTests/common/StepPage';
 import { MessageBlock } from './MessageBlock';
 import type { TestStepController } from './useTestStep';
 

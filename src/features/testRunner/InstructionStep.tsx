@@ -6,7 +6,7 @@ import { Halo } from '../../ui/Halo';
 import { Headline } from '../../ui/Headline';
 import { Notice } from '../../ui/Notice';
 import { HARDWARE_TESTS } from '../hardwareTests/registry';
-import { StepPage } from '../hardwareTests/shared/StepPage';
+import { StepPage } from '../hardwareTests/common/StepPage';
 import { TEST_ICONS } from '../results/resultAppearance';
 import type { TestStepController } from './useTestStep';
 

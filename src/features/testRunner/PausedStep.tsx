@@ -1,5 +1,5 @@
 import { Button } from '../../ui/Button';
-import { StepPage } from '../hardwareTests/shared/StepPage';
+import { StepPage } from '../hardwareTests/common/StepPage';
 import { MessageBlock } from './MessageBlock';
 import type { TestStepController } from './useTestStep';
 

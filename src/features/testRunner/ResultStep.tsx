@@ -6,7 +6,7 @@ import { Notice } from '../../ui/Notice';
 import { TextButton } from '../../ui/TextButton';
 import { capitalize } from '../../utils/text';
 import { HARDWARE_TESTS } from '../hardwareTests/registry';
-import { StepPage } from '../hardwareTests/shared/StepPage';
+import { StepPage } from '../hardwareTests/common/StepPage';
 import { useTimeout } from '../../ui/useTimeout';
 import { OpenSettingsButton } from '../settings/OpenSettingsButton';
 import { MessageBlock } from './MessageBlock';

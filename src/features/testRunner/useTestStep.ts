@@ -7,7 +7,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { consumeQuotaOnce, recordResult } from '../../store/run/runThunks';
 import { HARDWARE_TESTS } from '../hardwareTests/registry';
-import { useHardwareTask } from '../hardwareTests/shared/useHardwareTask';
+import { useHardwareTask } from '../hardwareTests/common/useHardwareTask';
 import { createAttempt } from './attempt';
 import { prepareTest } from './prepareTest';
 import { useRouteWarning } from './useRouteWarning';

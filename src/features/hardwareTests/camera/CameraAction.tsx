@@ -10,11 +10,11 @@ import { Pill } from '../../../ui/Pill';
 import { TextButton } from '../../../ui/TextButton';
 import { rejectOnAbort } from '../../../utils/abort';
 import type { LiveActionProps } from '../hardwareTest';
-import { AnswerButtons } from '../shared/AnswerButtons';
-import { LinkRow } from '../shared/LinkRow';
-import { NoteButton } from '../shared/NoteButton';
-import { StepPage } from '../shared/StepPage';
-import { useHardwareTask } from '../shared/useHardwareTask';
+import { AnswerButtons } from '../common/AnswerButtons';
+import { LinkRow } from '../common/LinkRow';
+import { NoteButton } from '../common/NoteButton';
+import { StepPage } from '../common/StepPage';
+import { useHardwareTask } from '../common/useHardwareTask';
 import { getCameraVerdict } from './cameraVerdict';
 import { Viewfinder } from './Viewfinder';
 

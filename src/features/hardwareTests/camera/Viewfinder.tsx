@@ -4,7 +4,7 @@ import type { CameraFacing } from '../../../services/cameraService';
 import { useServices } from '../../../services/ServicesContext';
 import { radius } from '../../../theme/tokens';
 import { createStyleHook, usePalette } from '../../../theme/usePalette';
-import { useCameraStartup } from '../shared/useCameraStartup';
+import { useCameraStartup } from '../common/useCameraStartup';
 import { useTimeout } from '../../../ui/useTimeout';
 
 // iOS reports no readiness after a switch, and shows the previous picture meanwhile.

@@ -10,9 +10,9 @@ import { Headline } from '../../../ui/Headline';
 import { SegmentBar } from '../../../ui/SegmentBar';
 import { delay } from '../../../utils/abort';
 import type { LiveActionProps } from '../hardwareTest';
-import { StepPage } from '../shared/StepPage';
-import { useCameraStartup } from '../shared/useCameraStartup';
-import { useHardwareTask } from '../shared/useHardwareTask';
+import { StepPage } from '../common/StepPage';
+import { useCameraStartup } from '../common/useCameraStartup';
+import { useHardwareTask } from '../common/useHardwareTask';
 
 const PULSE_NUMBERS = [1, 2, 3];
 const PULSE_DURATION_MS = 500;

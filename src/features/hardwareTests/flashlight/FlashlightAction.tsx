@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { LiveActionProps } from '../hardwareTest';
-import { QuestionStep } from '../shared/QuestionStep';
+import { QuestionStep } from '../common/QuestionStep';
 import { FlashingStep } from './FlashingStep';
 
 export function FlashlightAction(liveAction: LiveActionProps) {

@@ -11,7 +11,7 @@ import { SplitRow } from '../../../ui/SplitRow';
 import { useIllustrationScale } from '../../../ui/useIllustrationScale';
 import { MS_PER_SECOND } from '../../../utils/dates';
 import { clamp, formatNumber } from '../../../utils/numbers';
-import { Readout, ReadoutRow } from '../shared/Readout';
+import { Readout, ReadoutRow } from '../common/Readout';
 import { RECORDING_DURATION_MS, SAMPLE_INTERVAL_MS } from './microphoneVerdict';
 
 const FLOOR_DB = -60;

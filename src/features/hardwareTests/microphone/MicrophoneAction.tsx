@@ -2,8 +2,8 @@ import { useRef } from 'react';
 
 import { Headline } from '../../../ui/Headline';
 import type { LiveActionProps } from '../hardwareTest';
-import { QuestionStep } from '../shared/QuestionStep';
-import { StepPage } from '../shared/StepPage';
+import { QuestionStep } from '../common/QuestionStep';
+import { StepPage } from '../common/StepPage';
 import { LevelMeter, type LevelMeterHandle } from './LevelMeter';
 import { useRecordAndPlay } from './useRecordAndPlay';
 

@@ -1,7 +1,7 @@
 import { MIN_PEAK_DB } from '../../../domain/testParameters';
 import { formatNumber } from '../../../utils/numbers';
 import type { HardwareTest, RouteWarning } from '../hardwareTest';
-import { getVolumeWarning } from '../shared/volumeRules';
+import { getVolumeWarning } from '../common/volumeRules';
 import { MicrophoneAction } from './MicrophoneAction';
 
 const HEADSET_WARNING: RouteWarning = {

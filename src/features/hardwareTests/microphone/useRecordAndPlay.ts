@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { Recording } from '../../../services/audioService';
 import { useServices } from '../../../services/ServicesContext';
 import type { LiveActionProps } from '../hardwareTest';
-import { useHardwareTask } from '../shared/useHardwareTask';
-import { waitForScreenReader } from '../shared/waitForScreenReader';
+import { useHardwareTask } from '../common/useHardwareTask';
+import { waitForScreenReader } from '../common/waitForScreenReader';
 import {
   getLevelMeasurements,
   getSilenceVerdict,

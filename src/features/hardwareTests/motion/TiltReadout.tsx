@@ -5,7 +5,7 @@ import type { Vector3 } from '../../../services/motionService';
 import { spacing } from '../../../theme/tokens';
 import { Card } from '../../../ui/Card';
 import type { AttemptProgress } from '../hardwareTest';
-import { Readout, ReadoutRow } from '../shared/Readout';
+import { Readout, ReadoutRow } from '../common/Readout';
 import { SampleCaption } from './SampleCaption';
 import { TiltDial } from './TiltDial';
 import { getCompletedAxes, getTilt } from './tiltRules';

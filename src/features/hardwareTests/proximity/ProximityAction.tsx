@@ -8,10 +8,10 @@ import { spacing } from '../../../theme/tokens';
 import { Card } from '../../../ui/Card';
 import { Headline } from '../../../ui/Headline';
 import type { LiveActionProps } from '../hardwareTest';
-import { CountdownReadout } from '../shared/CountdownReadout';
-import { Readout, ReadoutRow } from '../shared/Readout';
-import { StepPage } from '../shared/StepPage';
-import { useHardwareTask } from '../shared/useHardwareTask';
+import { CountdownReadout } from '../common/CountdownReadout';
+import { Readout, ReadoutRow } from '../common/Readout';
+import { StepPage } from '../common/StepPage';
+import { useHardwareTask } from '../common/useHardwareTask';
 import { SensorDiagram } from './SensorDiagram';
 
 const READING_LABELS = { unknown: '–', near: 'Near', far: 'Far' };

@@ -10,7 +10,7 @@ import { Card } from '../../../ui/Card';
 import { TextButton } from '../../../ui/TextButton';
 import { capitalize } from '../../../utils/text';
 import { DoubleTapGuard } from '../../../ui/DoubleTapGuard';
-import { LinkRow } from '../shared/LinkRow';
+import { LinkRow } from '../common/LinkRow';
 
 // The controls move so that every subpixel is seen both lit and dark: white uncovers what red,
 // green and blue covered.

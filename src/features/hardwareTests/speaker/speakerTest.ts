@@ -1,5 +1,5 @@
 import type { HardwareTest, RouteWarning } from '../hardwareTest';
-import { getVolumeWarning } from '../shared/volumeRules';
+import { getVolumeWarning } from '../common/volumeRules';
 import { SpeakerAction } from './SpeakerAction';
 
 const HEADPHONES_WARNING: RouteWarning = {

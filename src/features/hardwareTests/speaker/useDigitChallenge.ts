@@ -6,9 +6,9 @@ import type { Digit } from '../../../services/audioService';
 import { useServices } from '../../../services/ServicesContext';
 import { rejectOnAbort } from '../../../utils/abort';
 import type { LiveActionProps } from '../hardwareTest';
-import { useHardwareTask } from '../shared/useHardwareTask';
-import { getVolumePercent, isVolumeLow } from '../shared/volumeRules';
-import { waitForScreenReader } from '../shared/waitForScreenReader';
+import { useHardwareTask } from '../common/useHardwareTask';
+import { getVolumePercent, isVolumeLow } from '../common/volumeRules';
+import { waitForScreenReader } from '../common/waitForScreenReader';
 import { createRandomDigits, DIGIT_COUNT } from './randomDigits';
 
 type Failure = Pick<Verdict, 'reason' | 'failureCode'>;

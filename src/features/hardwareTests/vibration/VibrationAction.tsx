@@ -5,9 +5,9 @@ import { Halo } from '../../../ui/Halo';
 import { Headline } from '../../../ui/Headline';
 import { rejectOnAbort } from '../../../utils/abort';
 import type { LiveActionProps } from '../hardwareTest';
-import { QuestionStep } from '../shared/QuestionStep';
-import { StepPage } from '../shared/StepPage';
-import { useHardwareTask } from '../shared/useHardwareTask';
+import { QuestionStep } from '../common/QuestionStep';
+import { StepPage } from '../common/StepPage';
+import { useHardwareTask } from '../common/useHardwareTask';
 
 type VibratingStepProps = Pick<LiveActionProps, 'onSkip' | 'onError'> & { onComplete: () => void };
 

@@ -5,7 +5,7 @@ import { pressButton, waitForText } from '../../../../../test-support/interactio
 import { advanceTime, renderApp } from '../../../../../test-support/renderApp';
 import { openHardwareTest, startHardwareTest } from '../../../../../test-support/runnerSteps';
 import { waitForSavedResult } from '../../../../../test-support/savedReports';
-import * as stepPageModule from '../../shared/StepPage';
+import * as stepPageModule from '../../common/StepPage';
 
 async function startMicrophoneTest(scenario: Scenario = {}) {
   const app = await renderApp({ plan: 'lifetime', ...scenario });
