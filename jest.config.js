@@ -18,6 +18,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   // The first render on a cold transform cache exceeds the default 5 s.
   testTimeout: 120_000,
+  // A worker otherwise grows past 2 GB, and then takes too long to exit.
+  workerIdleMemoryLimit: '768MB',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
