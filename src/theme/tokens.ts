@@ -29,6 +29,9 @@ export const typography = {
 /** Keeps a long word beside an icon tile on one line on a narrow phone. */
 export const MAX_ROW_TITLE_SCALE = 1.5;
 
+/** Below this window width, cards use their compact layout. */
+export const NARROW_WINDOW_WIDTH = 360;
+
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DeviceSnapshot } from '../../domain/deviceSnapshot';
-import { spacing } from '../../theme/tokens';
+import { NARROW_WINDOW_WIDTH, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Pill } from '../../ui/Pill';
@@ -15,7 +15,6 @@ const MIN_DETAILS_WIDTH = 128;
 const MIN_DETAILS_HEIGHT = 110;
 const RING_SIZE = 104;
 const NARROW_RING_SIZE = 84;
-const NARROW_WINDOW_WIDTH = 360;
 
 type Props = { snapshot: DeviceSnapshot | null };
 

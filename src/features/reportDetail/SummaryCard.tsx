@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Report } from '../../domain/report';
 import { summarizeReport } from '../../domain/reportSummary';
-import { spacing } from '../../theme/tokens';
+import { NARROW_WINDOW_WIDTH, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -15,8 +15,6 @@ import { ResultRing } from '../results/ResultRing';
 
 const RING_SIZE = 96;
 const NARROW_RING_SIZE = 80;
-// Below this width the detail lines would wrap beside the ring, so they go under it.
-const NARROW_WINDOW_WIDTH = 360;
 // Below this width, scaled with the text, the text moves under the ring.
 const MIN_TEXT_WIDTH = 120;
 
@@ -29,6 +27,7 @@ type Props = {
 
 export function SummaryCard({ report, onEditTitle, children }: Props) {
   const { fontScale, width } = useWindowDimensions();
+  // On a narrow phone the detail lines would wrap beside the ring, so they go under it.
   const isNarrow = width < NARROW_WINDOW_WIDTH;
   const summary = summarizeReport(report);
   const details = (

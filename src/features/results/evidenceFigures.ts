@@ -7,7 +7,7 @@ import {
 } from '../../domain/testParameters';
 import type { TestResult } from '../../domain/testResult';
 import type { Palette, Tone } from '../../theme/tokens';
-import { clamp } from '../../utils/numbers';
+import { getLevelFraction } from './levelScale';
 import { formatCount } from '../../utils/text';
 
 /** An SVG path, filled and stroked in one colour with round caps and joins. */
@@ -31,7 +31,6 @@ const CELL_SIDE = 3.8;
 const BAR_PITCH = 3.6;
 const BAR_STROKE_WIDTH = 2;
 const TRACE_HEIGHT = 28;
-const TRACE_FLOOR_DB = -70;
 
 export function getLayerColor({ tone }: FigureLayer, palette: Palette): string {
   return tone ? palette[tone].text : palette.border;
@@ -63,7 +62,7 @@ function createTouchMap(untouchedIndexes: number[]): EvidenceFigure {
 
 /** A bar centred on the middle line. The scale is fixed, so a quiet recording looks flat. */
 function getBarPath(levelDb: number, sampleIndex: number): string {
-  const length = clamp(1 - levelDb / TRACE_FLOOR_DB, 0, 1) * (TRACE_HEIGHT - BAR_STROKE_WIDTH);
+  const length = getLevelFraction(levelDb) * (TRACE_HEIGHT - BAR_STROKE_WIDTH);
   const x = (sampleIndex + 0.5) * BAR_PITCH;
   return `M${x.toFixed(1)} ${((TRACE_HEIGHT - length) / 2).toFixed(1)}v${length.toFixed(1)}`;
 }

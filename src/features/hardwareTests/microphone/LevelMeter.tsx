@@ -10,23 +10,25 @@ import { Pill } from '../../../ui/Pill';
 import { SplitRow } from '../../../ui/SplitRow';
 import { useIllustrationScale } from '../../../ui/useIllustrationScale';
 import { MS_PER_SECOND } from '../../../utils/dates';
-import { clamp, formatNumber } from '../../../utils/numbers';
+import { formatNumber } from '../../../utils/numbers';
+import { getLevelFraction, LEVEL_FLOOR_DB } from '../../results/levelScale';
 import { Readout, ReadoutRow } from '../common/Readout';
 import { RECORDING_DURATION_MS, SAMPLE_INTERVAL_MS } from './microphoneVerdict';
 
-const FLOOR_DB = -60;
 const BAR_STEP = 6.4;
 const BAR_WIDTH = 4;
+// A stroke needs a length for its round caps to draw as a dot.
+const MIN_BAR_HEIGHT = 0.1;
 const CHART_WIDTH = BAR_STEP * MAX_LEVEL_SAMPLE_COUNT;
 const CHART_HEIGHT = 140;
 
 function getBarPath(index: number, levelDb: number): string {
-  const height = clamp(1 - levelDb / FLOOR_DB, 0.001, 1) * (CHART_HEIGHT - BAR_WIDTH);
+  const height = Math.max(MIN_BAR_HEIGHT, getLevelFraction(levelDb) * (CHART_HEIGHT - BAR_WIDTH));
   return `M${((index + 0.5) * BAR_STEP).toFixed(1)} ${((CHART_HEIGHT - height) / 2).toFixed(1)}v${height.toFixed(1)}`;
 }
 
 const BASELINE_PATH = Array.from({ length: MAX_LEVEL_SAMPLE_COUNT }, (_, index) =>
-  getBarPath(index, FLOOR_DB),
+  getBarPath(index, LEVEL_FLOOR_DB),
 ).join('');
 
 const formatLevel = (levelDb: number | undefined) =>
